@@ -1,0 +1,65 @@
+import { z } from "zod";
+
+import { registerSchema, speakerSchema } from "@/lib/pack/schema";
+
+/** Removes what a word processor or a paste adds unseen: zero-width characters, soft hyphens and odd spaces. */
+function normalizeText(value: string): string {
+  return value
+    .normalize("NFC")
+    .replace(/\p{Cf}/gu, "")
+    .replace(/\s+/g, " ")
+    .trim();
+}
+
+const text = z.string().overwrite(normalizeText).min(1, "The value is empty.");
+const id = text.regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, "An id contains only a-z, 0-9 and single hyphens.");
+const flag = z.stringbool().default(false);
+
+export const topicsSchema = z.array(z.strictObject({ id, title: text, free: flag, situations: z.array(id) }));
+
+const phraseSchema = z.strictObject({
+  id,
+  en: text,
+  ka: text,
+  speaker: text.toLowerCase().pipe(z.enum(speakerSchema.options)).optional(),
+  register: text.toLowerCase().pipe(z.enum(registerSchema.options)).optional(),
+  note: text.optional(),
+  pattern: id.optional(),
+  /** Maps an ambiguous form to a word id, or to one word id for each occurrence. */
+  senses: z.record(text, z.union([id, z.array(id)])).default({}),
+});
+
+export const situationSchema = z.strictObject({
+  title: text,
+  free: flag,
+  advice: text,
+  search: z.array(text).min(1),
+  patterns: z.array(z.strictObject({ id, en: text, ka: text })).default([]),
+  phrases: z.array(phraseSchema).min(1),
+});
+
+export const dictionarySchema = z.array(z.strictObject({ id, title: text }));
+
+const wordSchema = z.strictObject({
+  id,
+  ka: text,
+  en: text,
+  usage: text,
+  /** Maps each inflected form to its meaning. */
+  forms: z.record(text, text).default({}),
+});
+
+export const wordsSchema = z.array(wordSchema).min(1);
+
+/** The allow list maps a form to the reason, and the deny list maps a form to its correction. */
+export const spellingListSchema = z
+  .record(text, text)
+  .nullable()
+  .transform((entries) => entries ?? {});
+
+export type PhraseSource = z.infer<typeof phraseSchema>;
+export type SituationSource = z.infer<typeof situationSchema>;
+export type PatternSource = SituationSource["patterns"][number];
+export type TopicSource = z.infer<typeof topicsSchema>[number];
+export type DictTopicSource = z.infer<typeof dictionarySchema>[number];
+export type WordSource = z.infer<typeof wordSchema>;
