@@ -1,24 +1,53 @@
+import { existsSync } from "node:fs";
 import path from "node:path";
 
 import { Command } from "commander";
 
-import { SOURCE_DIRECTORY } from "../paths";
 import { runCommand } from "../run-command";
+import { buildContent, type BuildOptions } from "./build-content";
+import { addBuildOptions } from "./build-options";
 import { checkContent } from "./check-content";
 import { assertNoErrors } from "./content-error";
 import { readSources } from "./sources";
 
-const program = new Command("content");
+const program = addBuildOptions(new Command("npm run content --"));
+
+program
+  .command("build", { isDefault: true })
+  .description("check the sources, then build the clips, the archive and the pack")
+  .action(async () => {
+    await buildContent(program.opts<BuildOptions>());
+    console.error("Content is up to date.");
+  });
 
 program
   .command("check")
-  .argument("[paths...]")
-  .option("--no-word-links")
+  .description("list the errors in the sources")
+  .argument("[paths...]", "report only on these files or directories")
+  .option("--no-word-links", "do not require a word for each token")
   .action(async (paths: string[], options: { wordLinks: boolean }) => {
-    const sources = readSources(SOURCE_DIRECTORY);
-    const isSelected = (file: string): boolean => paths.length === 0 || paths.some((p) => !path.relative(p, file).startsWith(".."));
-    assertNoErrors((await checkContent(sources, options)).filter((error) => isSelected(error.file)));
-    console.log(`No errors in ${sources.phrases.filter((p) => isSelected(p.getLocation().file)).length} phrases.`);
+    const { sourceDirectory } = program.opts<BuildOptions>();
+    const unknownPath = paths.find((selectedPath) => !existsSync(selectedPath) || !isInside(selectedPath, sourceDirectory));
+    if (unknownPath !== undefined) {
+      throw new Error(`"${unknownPath}" is not a file or directory under ${sourceDirectory}.`);
+    }
+    const isSelected = (file: string): boolean => paths.length === 0 || paths.some((parent) => isInside(file, parent));
+    const sources = readSources(sourceDirectory);
+    const errors = await checkContent(sources, options);
+    // An unreadable word file suspends the link check of every file, so it is always reported.
+    const blockingErrors = options.wordLinks
+      ? sources.errors.filter(({ file }) => isInside(file, path.join(sourceDirectory, "words")))
+      : [];
+    assertNoErrors(errors.filter((error) => isSelected(error.file) || blockingErrors.includes(error)));
+
+    const [phraseCount, wordCount] = [sources.phrases, sources.words].map(
+      (entries) => entries.filter((entry) => isSelected(entry.getLocation().file)).length,
+    );
+    console.log(`No errors in ${phraseCount} phrases and ${wordCount} words.`);
   });
+
+function isInside(childPath: string, parentPath: string): boolean {
+  return !path.relative(parentPath, childPath).startsWith("..");
+}
 
 runCommand(() => program.parseAsync());

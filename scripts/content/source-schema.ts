@@ -51,6 +51,11 @@ const wordSchema = z.strictObject({
 
 export const wordsSchema = z.array(wordSchema).min(1);
 
+/** Maps an id to the name of a picture object. */
+export const objectNamesSchema = z.record(id, id);
+
+export const iconsSchema = z.strictObject({ topics: objectNamesSchema, dictionary: objectNamesSchema });
+
 /** The allow list maps a form to the reason, and the deny list maps a form to its correction. */
 export const spellingListSchema = z
   .record(text, text)

@@ -1,13 +1,16 @@
-import { existsSync, readdirSync } from "node:fs";
 import path from "node:path";
 
 import type { z } from "zod";
 
+import { readRecordings, type Recording } from "./audio/recordings";
 import type { ContentError, SourceLocation } from "./content-error";
+import { listFiles } from "./list-files";
 import { readSourceFile, type SourceFile } from "./source-file";
 import {
   dictionarySchema,
   type DictTopicSource,
+  iconsSchema,
+  objectNamesSchema,
   type PatternSource,
   type PhraseSource,
   situationSchema,
@@ -22,6 +25,9 @@ import {
 /** A source entry that can report the location of each of its fields. */
 export type Located<Entry> = Entry & { getLocation: (...keyPath: PropertyKey[]) => SourceLocation };
 
+/** Maps the id of a topic, a dictionary topic or a word to the object that pictures it. */
+export type PictureAssignments = Map<string, Located<{ objectName: string }>>;
+
 export interface Sources {
   topics: Located<TopicSource>[];
   situations: Located<SituationSource & { id: string; topicId: string }>[];
@@ -29,6 +35,9 @@ export interface Sources {
   patterns: Located<PatternSource>[];
   dictTopics: Located<DictTopicSource>[];
   words: Located<WordSource & { dictTopicId: string }>[];
+  pictures: Record<"topics" | "dictTopics" | "words", PictureAssignments>;
+  /** Keyed by clip name. */
+  recordings: Map<string, Recording>;
   allowedForms: Set<string>;
   /** Maps a denied form to its correction. */
   deniedForms: Map<string, string>;
@@ -71,15 +80,27 @@ export function readSources(sourceDirectory: string): Sources {
     errors.push(...unlistedPaths.map((file) => ({ file, line: 1, message: `${indexName} does not list this file.` })));
   }
 
+  const phrases = situations.flatMap((situation) =>
+    locateEntries(situation.phrases, situation, "phrases").map((phrase) => ({ ...phrase, situationId: situation.id })),
+  );
+  const recordingResult = readRecordings(path.resolve(sourceDirectory, "recordings"), [...phrases, ...words]);
+  errors.push(...recordingResult.errors);
+  const iconsFile = readFile("pictures/icons.yaml", iconsSchema);
+  const wordPicturesFile = readFile("pictures/words.yaml", objectNamesSchema);
+
   return {
     topics,
     situations,
-    phrases: situations.flatMap((situation) =>
-      locateEntries(situation.phrases, situation, "phrases").map((phrase) => ({ ...phrase, situationId: situation.id })),
-    ),
+    phrases,
     patterns: situations.flatMap((situation) => locateEntries(situation.patterns, situation, "patterns")),
     dictTopics,
     words,
+    pictures: {
+      topics: new Map(iconsFile && locatePictures(iconsFile.data.topics, iconsFile, "topics")),
+      dictTopics: new Map(iconsFile && locatePictures(iconsFile.data.dictionary, iconsFile, "dictionary")),
+      words: new Map(wordPicturesFile && locatePictures(wordPicturesFile.data, wordPicturesFile)),
+    },
+    recordings: recordingResult.recordings,
     allowedForms: new Set(
       listFiles(path.resolve(sourceDirectory, "spelling/allow")).flatMap((file) =>
         Object.keys(readFile(file, spellingListSchema)?.data ?? {}),
@@ -90,20 +111,15 @@ export function readSources(sourceDirectory: string): Sources {
   };
 }
 
-/** Lists the files under `directory`, sorted, without hidden files and editor backups. */
-export function listFiles(directory: string): string[] {
-  if (!existsSync(directory)) {
-    return [];
-  }
-  return readdirSync(directory, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile() && !/^\.|~$/.test(entry.name))
-    .map((entry) => path.join(entry.parentPath, entry.name))
-    .sort();
-}
-
 function locateEntries<Entry>(entries: Entry[], parent: Located<object>, ...listPath: string[]): Located<Entry>[] {
   return entries.map((entry, index) => ({
     ...entry,
     getLocation: (...keyPath) => parent.getLocation(...listPath, index, ...keyPath),
   }));
+}
+
+function locatePictures(objectNames: Record<string, string>, file: Located<object>, ...mapPath: string[]): PictureAssignments {
+  return new Map(
+    Object.entries(objectNames).map(([id, objectName]) => [id, { objectName, getLocation: () => file.getLocation(...mapPath, id) }]),
+  );
 }

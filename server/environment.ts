@@ -1,0 +1,32 @@
+import { existsSync } from "node:fs";
+
+import { z } from "zod";
+
+const environmentSchema = z.object({
+  HOST: z.string().default("0.0.0.0"),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, "Expected postgres://user:password@host:port/database.")
+    .optional(),
+  CONTENT_DIR: z.string().optional(),
+  /** The comma-separated addresses or CIDR ranges of the proxies whose `X-Forwarded-For` is trusted. */
+  TRUSTED_PROXIES: z.string().optional(),
+  REPORTS_PER_MINUTE: z.coerce.number().int().positive().default(60),
+  LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
+});
+
+export type Environment = z.infer<typeof environmentSchema>;
+
+/** Reads the settings from the process environment, then from `.env`. An empty value counts as unset. */
+export function readEnvironment(): Environment {
+  if (existsSync(".env")) {
+    process.loadEnvFile();
+  }
+  const variables = Object.entries(process.env).filter(([, value]) => value !== "");
+  const result = environmentSchema.safeParse(Object.fromEntries(variables));
+  if (!result.success) {
+    throw new Error(result.error.issues.map((issue) => `${issue.path.join(".")}: ${issue.message}`).join("\n"));
+  }
+  return result.data;
+}
