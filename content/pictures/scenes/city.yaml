@@ -1,0 +1,3 @@
+taxi:
+  backdrop: tbilisi
+  objects: [noto-taxi, { name: noto-luggage, rotate: -30 }]

@@ -1,0 +1,3 @@
+marshrutka-find:
+  backdrop: caucasus
+  objects: [marshrutka, noto-backpack]

@@ -1,0 +1,6 @@
+feast:
+  backdrop: supra
+  objects: [khachapuri, khinkali, kantsi]
+winery:
+  backdrop: vineyard
+  objects: [qvevri-stand, noto-grapes, noto-wine-glass]

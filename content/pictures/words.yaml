@@ -1,0 +1,1 @@
+# Maps a word id to an object name. See docs/pictures.md.
