@@ -1,13 +1,14 @@
 import type { ContentError } from "../content/content-error";
-import type { Located, Sources } from "../content/sources";
+import type { Located } from "../content/sources";
 import type { ObjectEntry, PictureSources, SceneEntry } from "./sources";
 
 type TextEntry = Located<{ id: string }>;
+type TopicEntry = TextEntry & { situations: string[] };
 
 /** Checks that every situation and topic has a picture, and that every picture entry has a known id. */
 export function checkCoverage(
   pictures: PictureSources,
-  { topics, dictTopics, words }: Pick<Sources, "topics" | "dictTopics" | "words">,
+  { topics, dictTopics, words }: { topics: TopicEntry[]; dictTopics: TextEntry[]; words: TextEntry[] },
 ): ContentError[] {
   return [
     ...findMissingScenes(pictures.scenes, topics),
@@ -20,7 +21,7 @@ export function checkCoverage(
   ];
 }
 
-function findMissingScenes(scenes: SceneEntry[], topics: Sources["topics"]): ContentError[] {
+function findMissingScenes(scenes: SceneEntry[], topics: TopicEntry[]): ContentError[] {
   const sceneIds = new Set(scenes.map(({ id }) => id));
   return topics.flatMap((topic) =>
     topic.situations
@@ -32,7 +33,7 @@ function findMissingScenes(scenes: SceneEntry[], topics: Sources["topics"]): Con
   );
 }
 
-function findUnknownScenes(scenes: SceneEntry[], topics: Sources["topics"]): ContentError[] {
+function findUnknownScenes(scenes: SceneEntry[], topics: TopicEntry[]): ContentError[] {
   return scenes
     .filter(({ id, topicId }) => !topics.some((topic) => topic.id === topicId && topic.situations.includes(id)))
     .map(({ id, topicId, location }) => ({ ...location, message: `Topic "${topicId}" has no situation "${id}".` }));

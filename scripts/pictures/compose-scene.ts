@@ -57,14 +57,14 @@ function rotateDrawing(drawing: Drawing, degrees: number): Drawing {
 
 function drawPerson(person: PersonSource, drawing: Drawing, placement: Placement): string {
   const isOnGround = person.stand === "ground";
-  const transform = `${formatTransform(placement, person.flip)} translate(0 ${isOnGround ? -FIGURE_SOLE_Y : 0})`;
+  const transform = `${formatTransform(placement)} translate(0 ${isOnGround ? -FIGURE_SOLE_Y : 0})`;
   const shadow = isOnGround && person.shadow ? drawShadow(placement, FIGURE_SHADOW_WIDTH) : "";
   return shadow + createElement("g", { transform }, getMarkup(drawing));
 }
 
 function drawObject(object: ObjectSource, drawing: Drawing, inkBox: Box, placement: Placement): string {
   const transform = [
-    formatTransform(placement, object.flip),
+    formatTransform(placement),
     `translate(${-(inkBox.x + inkBox.width / 2)} ${-(inkBox.y + inkBox.height)})`,
   ].join(" ");
   const shadow = object.shadow ? drawShadow(placement, inkBox.width) : "";
@@ -85,6 +85,6 @@ function drawShadow({ x, y, scale }: Placement, width: number): string {
   });
 }
 
-function formatTransform({ x, y, scale }: Placement, flip: boolean): string {
+function formatTransform({ x, y, scale, flip }: Placement): string {
   return `translate(${x} ${y}) scale(${flip ? -scale : scale} ${scale})`;
 }

@@ -3,11 +3,12 @@ import type { Box } from "./svg";
 
 export type Stand = NonNullable<PersonSource["stand"]>;
 
-/** The scene coordinates of a drawing's anchor, and the drawing's scale. */
+/** The scene coordinates of a drawing's anchor, and the drawing's scale and orientation. */
 export interface Placement {
   x: number;
   y: number;
   scale: number;
+  flip: boolean;
 }
 
 /** The default position of an object's bottom centre, and the box that the object is scaled to fit. */
@@ -15,6 +16,8 @@ type ObjectSlot = readonly [x: number, y: number, maxWidth: number, maxHeight: n
 
 export interface Layout {
   personXs: number[];
+  /** Overrides the default scale, so that a gesture does not overlap the adjacent person. */
+  personScale?: number;
   objectSlots: ObjectSlot[];
 }
 
@@ -58,7 +61,8 @@ const PEOPLE_LAYOUTS: Record<Stand, Layout[]> = {
       ],
     },
     {
-      personXs: [195, 500, 805],
+      personXs: [165, 500, 835],
+      personScale: 0.85,
       objectSlots: [
         [500, 875, 300, 195],
         [180, 875, 220, 185],
@@ -84,10 +88,11 @@ const PEOPLE_LAYOUTS: Record<Stand, Layout[]> = {
       ],
     },
     {
-      personXs: [150, 385, 840],
+      personXs: [135, 395, 860],
+      personScale: 0.7,
       objectSlots: [
-        [615, 860, 250, 290],
-        [725, 886, 130, 140],
+        [630, 860, 250, 290],
+        [740, 886, 130, 140],
         [270, 886, 130, 140],
       ],
     },
@@ -103,10 +108,13 @@ export function selectLayout(stands: Stand[], objectCount: number): Layout {
 /** Places the person at `index`. The anchor is the waist behind a counter, and the soles on the ground. */
 export function placePerson(person: PersonSource & { stand: Stand }, index: number, layout: Layout): Placement {
   const defaults = PERSON_DEFAULTS[person.stand];
+  const x = person.x ?? layout.personXs[index] ?? CENTER_X;
   return {
-    x: person.x ?? layout.personXs[index] ?? CENTER_X,
+    x,
     y: person.y ?? defaults.y,
-    scale: person.scale ?? defaults.scale,
+    scale: person.scale ?? layout.personScale ?? defaults.scale,
+    // Figures gesture to the right, so the default turns them towards the centre.
+    flip: person.flip ?? x > CENTER_X,
   };
 }
 
@@ -114,5 +122,5 @@ export function placePerson(person: PersonSource & { stand: Stand }, index: numb
 export function placeObject(object: ObjectSource, index: number, layout: Layout, inkBox: Box): Placement {
   const [x, y, maxWidth, maxHeight] = layout.objectSlots[index] ?? EXTRA_OBJECT_SLOT;
   const fittedWidth = Math.min(maxWidth, (maxHeight * inkBox.width) / inkBox.height);
-  return { x: object.x ?? x, y: object.y ?? y, scale: (object.width ?? fittedWidth) / inkBox.width };
+  return { x: object.x ?? x, y: object.y ?? y, scale: (object.width ?? fittedWidth) / inkBox.width, flip: object.flip };
 }

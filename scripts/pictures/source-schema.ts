@@ -7,19 +7,20 @@ const placementFields = {
   name,
   x: coordinate.optional(),
   y: coordinate.optional(),
-  flip: z.stringbool().default(false),
   shadow: z.stringbool().default(true),
 };
 
 const personSchema = z.strictObject({
   ...placementFields,
   scale: z.coerce.number().positive().max(2).optional(),
+  flip: z.stringbool().optional(),
   stand: z.enum(["counter", "ground"]).optional(),
 });
 
 const objectSchema = z.strictObject({
   ...placementFields,
   width: z.coerce.number().positive().max(1000).optional(),
+  flip: z.stringbool().default(false),
   rotate: z.coerce.number().default(0),
   behind: z.stringbool().default(false),
 });
