@@ -53,7 +53,7 @@ const PEOPLE_LAYOUTS: Record<Stand, Layout[]> = {
       ],
     },
     {
-      personXs: [310, 690],
+      personXs: [255, 745],
       objectSlots: [
         [500, 872, 280, 230],
         [145, 875, 210, 210],
