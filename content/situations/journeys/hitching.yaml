@@ -1,6 +1,10 @@
 title: Hitchhiking
 advice: Lifts are easy to find, but some cars that stop are unofficial taxis, so settle the question of money before you get in. Travel by daylight and send someone the number plate.
 search: [hitchhike, hitch, lift, ride, thumb, autostop, drop off, free ride, junction]
+patterns:
+  - id: hitching-drop-me-at
+    en: Drop me at the ___.
+    ka: "___ ჩამომსვით."
 phrases:
   - id: hitching-01
     en: Which way are you heading?
@@ -73,17 +77,34 @@ phrases:
   - id: hitching-21
     en: Drop me at the turning.
     ka: გადასახვევთან ჩამომსვით.
+    pattern: hitching-drop-me-at
   - id: hitching-22
+    en: Drop me at the bridge.
+    ka: ხიდთან ჩამომსვით.
+    pattern: hitching-drop-me-at
+  - id: hitching-23
+    en: Drop me at the crossroads.
+    ka: გზაჯვარედინზე ჩამომსვით.
+    pattern: hitching-drop-me-at
+  - id: hitching-24
+    en: Drop me at the market.
+    ka: ბაზართან ჩამომსვით.
+    pattern: hitching-drop-me-at
+  - id: hitching-25
+    en: Drop me at the metro.
+    ka: მეტროსთან ჩამომსვით.
+    pattern: hitching-drop-me-at
+  - id: hitching-26
     en: Stop, I want to get out here.
     ka: გააჩერეთ, აქ მინდა ჩასვლა.
-  - id: hitching-23
+  - id: hitching-27
     en: Let me give you something for petrol.
     ka: ბენზინის ფულს მოგცემთ.
-  - id: hitching-24
+  - id: hitching-28
     en: Money? Don't be silly!
     ka: რა ფული, რას ამბობთ!
     speaker: them
     note: Offer once more, then thank the driver. Pressing money on someone who sees you as a guest can offend.
-  - id: hitching-25
+  - id: hitching-29
     en: Thanks for the lift.
     ka: მადლობა, რომ მომიყვანეთ.
