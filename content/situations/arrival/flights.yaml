@@ -11,6 +11,7 @@ phrases:
   - id: flights-03
     en: I've missed my flight.
     ka: რეისზე დამაგვიანდა.
+    note: Literally "I was late for the flight". If you can still catch it, say რეისზე მაგვიანდება.
   - id: flights-04
     en: I've already checked in.
     ka: რეგისტრაცია უკვე გავიარე.
@@ -49,8 +50,8 @@ phrases:
     en: I'd like a window seat.
     ka: ადგილი ფანჯარასთან მინდა.
   - id: flights-15
-    en: Please seat us together.
-    ka: ერთად დაგვსვით, თუ შეიძლება.
+    en: Can we sit together?
+    ka: შეიძლება ერთად დავსხდეთ?
   - id: flights-16
     en: Here is your boarding pass.
     ka: ინებეთ ჩასხდომის ბარათი.

@@ -89,7 +89,7 @@ phrases:
     ka: გზა მშვიდობისა.
     note: Said to the person who is setting off, not by them.
   - id: goodbyes-24
-    en: Get there safely.
+    en: Travel safely.
     ka: მშვიდობით იმგზავრეთ.
     speaker: them
   - id: goodbyes-25

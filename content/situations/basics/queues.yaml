@@ -8,7 +8,7 @@ phrases:
     note: Ask the whole room as you arrive, and be ready to answer the next person.
   - id: queues-02
     en: What time do you open?
-    ka: რომელ საათზე იხსნებით?
+    ka: რომელი საათიდან მუშაობთ?
   - id: queues-03
     en: How long will I have to wait?
     ka: რამდენ ხანს მომიწევს ლოდინი?

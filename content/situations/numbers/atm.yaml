@@ -61,7 +61,7 @@ phrases:
   - id: atm-17
     en: No cash came out.
     ka: ფული არ გამოვიდა.
-    note: Photograph the machine's number and note the time; the bank will ask for both.
+    note: Photograph the machine's number and note the time; the bank may ask for both.
   - id: atm-18
     en: The money was taken from my account.
     ka: თანხა ანგარიშიდან ჩამომეჭრა.

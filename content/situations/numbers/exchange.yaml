@@ -33,8 +33,8 @@ phrases:
     ka: რამდენს ცვლით?
     speaker: them
   - id: exchange-09
-    en: Two hundred dollars into lari, please.
-    ka: ორასი დოლარი ლარში, თუ შეიძლება.
+    en: I'd like to change two hundred dollars.
+    ka: ორასი დოლარის გადაცვლა მინდა.
   - id: exchange-10
     en: I'd like to buy euros.
     ka: ევროს ყიდვა მინდა.

@@ -36,7 +36,7 @@ phrases:
   - id: ordinals-11
     en: Last
     ka: ბოლო
-    note: The final one in a series. For the one before this, use წინა.
+    note: The final one in a series. For "last" as in last week, use წინა.
   - id: ordinals-12
     en: Next
     ka: შემდეგი

@@ -14,6 +14,7 @@ phrases:
   - id: prices-02
     en: Could you type the price here for me?
     ka: შეგიძლიათ ფასი აქ დამიწეროთ?
+    note: The verb means "write", so hold out your phone as you ask.
   - id: prices-03
     en: How much is it altogether?
     ka: სულ რამდენია?

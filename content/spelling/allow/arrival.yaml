@@ -1,6 +1,6 @@
 მომწერე: მო-მ-წერ-ე, familiar imperative of მოწერა with a first-person object
 დამირეკოს: და-მ-ი-რეკ-ო-ს, third-person optative of დარეკვა with a first-person object
-ვოთსაპი: the brand name WhatsApp in Georgian script
+ვოთსაპი: ვოთსაპ-ი, nominative of the brand name WhatsApp in Georgian script
 გადმოგირეკავთ: გადმო-გ-ი-რეკ-ავ-თ, future of გადმორეკვა with a polite second-person object
 დასადეკლარირებელი: და-სა-დეკლარირ-ებ-ელ-ი, future participle of დეკლარირება
 წამლებია: წამლ-ებ-ი-ა, syncopated plural of წამალი with the enclitic copula
@@ -30,8 +30,8 @@
 დაიცადოთ: და-ი-ცად-ო-თ, second-person plural optative of დაცდა
 აეროპორტთან: აეროპორტ-თან, აეროპორტი with the postposition -თან
 მიყიდია: მ-ი-ყიდ-ი-ა, first-person perfect of ყიდვა
-სილქნეტი: the Georgian name of the mobile network Silknet
-სელფი: the Georgian name of the mobile network Cellfie
+სილქნეტი: სილქნეტ-ი, nominative of the Georgian name of the mobile network Silknet
+სელფი: in CLDR as "selfie", and also the Georgian name of the mobile network Cellfie
 გიგაბაიტი: in CLDR
 ულიმიტო: უ-ლიმიტ-ო, privative adjective from ლიმიტი
 გამიაქტიურეთ: გა-მ-ი-აქტიურ-ე-თ, polite imperative of გააქტიურება with a first-person object
@@ -42,7 +42,7 @@
 განვაახლო: გან-ვ-ა-ახლ-ო, first-person optative of განახლება
 ჩავრიცხე: ჩა-ვ-რიცხ-ე, first-person aorist of ჩარიცხვა
 გადმოიტანოთ: გადმო-ი-ტან-ო-თ, second-person plural optative of გადმოტანა
-ვაიფაი: Wi-Fi in Georgian script
+ვაიფაი: nominative of the loanword Wi-Fi in Georgian script
 ვაიფაის: genitive of the loanword ვაიფაი
 დავტენო: და-ვ-ტენ-ო, first-person optative of დატენვა
 რვამდე: in the ka_GE.spell forms

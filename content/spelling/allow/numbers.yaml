@@ -1,6 +1,6 @@
 აგიწონოთ: ა-გ-ი-წონ-ო-თ, first-person optative of აწონა with a polite second-person object
 ამიწონით: ა-მ-ი-წონ-ი-თ, polite future of აწონა with a first-person object
-ბანკომატი: the standard loanword for a cash machine, nominative
+ბანკომატი: ბანკომატ-ი, nominative of the loanword whose genitive is in CLDR
 ბანკომატით: ბანკომატ-ით, instrumental of ბანკომატი
 ბანკომატმა: ბანკომატ-მა, ergative of ბანკომატი
 გადავიხდი: გადა-ვ-ი-ხდ-ი, first-person future of გადახდა
