@@ -34,11 +34,12 @@ phrases:
     ka: მოხარშული ბოსტნეულია ნიგვზით.
     speaker: them
   - id: dishes-10
-    en: We'd like the mixed pkhali.
-    ka: ფხალის ასორტი გვინდა.
+    en: We'd like the spinach pkhali.
+    ka: ისპანახის ფხალი გვინდა.
   - id: dishes-11
     en: One cucumber and tomato salad.
     ka: ერთი კიტრი-პომიდვრის სალათა.
+    note: It often comes with a walnut dressing. For a plain one, add ნიგვზის გარეშე.
   - id: dishes-12
     en: Two skewers of mtsvadi.
     ka: ორი შამფური მწვადი.

@@ -1,6 +1,6 @@
 title: Walnut and nut allergy
 free: yes
-advice: Ground walnut is hidden in pkhali, aubergine rolls, satsivi, bazhe, kharcho and many salads and sauces, and no everyday word covers all nuts, so name each one. Show these lines to the cook as well as the waiter, carry your medication, and call 112 at once for a severe reaction.
+advice: Ground walnut is hidden in pkhali, aubergine rolls, satsivi, bazhe, kharcho and many salads and sauces, and the general word for nuts, თხილეული, may not bring it to mind, so name each nut. Show these lines to the cook as well as the waiter, carry your medication, and call 112 at once for a severe reaction.
 search: [nuts, allergic, allergy, walnut, hazelnut, peanut, almond, tree nuts, anaphylaxis, epipen, epinephrine, cross-contamination]
 phrases:
   - id: nut-allergy-01
@@ -31,6 +31,7 @@ phrases:
   - id: nut-allergy-08
     en: I'm allergic to pistachios and cashews.
     ka: ფისტაზე და კეშიუზე ალერგია მაქვს.
+    note: Labels may also spell them ფსტა and ქეშიუ.
   - id: nut-allergy-09
     en: My child is allergic to walnuts.
     ka: ჩემს შვილს ნიგოზზე ალერგია აქვს.

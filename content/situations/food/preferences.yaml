@@ -16,6 +16,7 @@ phrases:
   - id: preferences-03
     en: Do you have kosher food?
     ka: ქოშერი საჭმელი გაქვთ?
+    note: The word also appears as კოშერი and ქაშერი.
   - id: preferences-04
     en: Where is there a halal restaurant?
     ka: ჰალალ რესტორანი სად არის?
@@ -36,8 +37,8 @@ phrases:
     ka: ღორის და საქონლის ხორცია ერთად.
     speaker: them
   - id: preferences-10
-    en: Do you have it with beef only?
-    ka: მხოლოდ საქონლის ხორცით გაქვთ?
+    en: Can you make it with beef only?
+    ka: შეგიძლიათ მხოლოდ საქონლის ხორცით მოამზადოთ?
   - id: preferences-11
     en: We can make it with chicken for you.
     ka: შეგვიძლია ქათმით მოგიმზადოთ.

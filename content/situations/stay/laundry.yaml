@@ -3,8 +3,8 @@ advice: Most guesthouses will run a load for you if you ask. Tumble dryers are r
 search: [washing, washing machine, clothes, launderette, laundromat, dry cleaning, iron, dryer, detergent, stain]
 patterns:
   - id: laundry-ironed
-    en: I'd like my ___ ironed.
-    ka: ___ დაუთოება მინდა.
+    en: Could you iron my ___?
+    ka: შეგიძლიათ ___ დაუთოება?
 phrases:
   - id: laundry-01
     en: May I use the washing machine?
@@ -58,25 +58,25 @@ phrases:
     en: Could you lend me an iron?
     ka: უთოს ხომ ვერ მათხოვებთ?
   - id: laundry-16
-    en: I'd like my shirt ironed.
-    ka: პერანგის დაუთოება მინდა.
+    en: Could you iron my shirt?
+    ka: შეგიძლიათ პერანგის დაუთოება?
     pattern: laundry-ironed
   - id: laundry-17
-    en: I'd like my trousers ironed.
-    ka: შარვლის დაუთოება მინდა.
+    en: Could you iron my trousers?
+    ka: შეგიძლიათ შარვლის დაუთოება?
     pattern: laundry-ironed
     note: One pair of trousers is singular, შარვალი.
   - id: laundry-18
-    en: I'd like my dress ironed.
-    ka: კაბის დაუთოება მინდა.
+    en: Could you iron my dress?
+    ka: შეგიძლიათ კაბის დაუთოება?
     pattern: laundry-ironed
   - id: laundry-19
-    en: I'd like my jacket ironed.
-    ka: პიჯაკის დაუთოება მინდა.
+    en: Could you iron my jacket?
+    ka: შეგიძლიათ პიჯაკის დაუთოება?
     pattern: laundry-ironed
   - id: laundry-20
-    en: I'd like my T-shirt ironed.
-    ka: მაისურის დაუთოება მინდა.
+    en: Could you iron my T-shirt?
+    ka: შეგიძლიათ მაისურის დაუთოება?
     pattern: laundry-ironed
   - id: laundry-21
     en: Is there a laundry nearby?
@@ -89,7 +89,7 @@ phrases:
     en: Will this stain come out?
     ka: ეს ლაქა ამოვა?
   - id: laundry-24
-    en: We'll try, but I can't promise.
+    en: We'll try, but we can't promise.
     ka: ვეცდებით, მაგრამ ვერ დაგპირდებით.
     speaker: them
   - id: laundry-25

@@ -86,7 +86,7 @@ phrases:
     ka: ოთახში ბევრი კოღოა.
   - id: room-problems-23
     en: I saw a cockroach in the bathroom.
-    ka: აბაზანაში ტარაკანი დავინახე.
+    ka: სააბაზანოში ტარაკანი დავინახე.
   - id: room-problems-24
     en: I found a bedbug in the bed.
     ka: საწოლში ბაღლინჯო ვიპოვე.

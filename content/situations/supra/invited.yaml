@@ -63,7 +63,7 @@ phrases:
   - id: invited-18
     en: These flowers are for you.
     ka: ეს ყვავილები თქვენთვისაა.
-    note: Give an odd number of flowers. Even numbers are for funerals.
+    note: An odd number of flowers is safest, as many people keep even numbers for funerals.
   - id: invited-19
     en: I've brought sweets for the children.
     ka: ბავშვებს ტკბილეული მოვუტანე.

@@ -34,7 +34,7 @@ phrases:
     en: Let's drink one last toast.
     ka: ბოლო სადღეგრძელო დავლიოთ.
   - id: leaving-feast-10
-    en: May all that is holy protect us!
+    en: May the All-Holy protect us!
     ka: ყოვლადწმინდა გვფარავდეს!
     speaker: them
     note: The traditional closing toast, called ყოვლადწმინდა, which is also a title of the Virgin Mary.

@@ -36,6 +36,7 @@ phrases:
     en: Will you give me some secateurs?
     ka: მაკრატელს მომცემთ?
     pattern: rtveli-give-me
+    note: Away from the vineyard, მაკრატელი means ordinary scissors.
   - id: rtveli-09
     en: Will you give me some gloves?
     ka: ხელთათმანებს მომცემთ?

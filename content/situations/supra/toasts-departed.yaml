@@ -20,7 +20,7 @@ phrases:
     en: Let this be in memory of our departed.
     ka: ეს ჩვენი მიცვალებულების შესანდობარი იყოს.
     speaker: them
-    note: A toast to the dead is a შესანდობარი, a plea for their forgiveness; სადღეგრძელო is a wish for long life.
+    note: A toast to the dead is a შესანდობარი, a prayer that their sins be forgiven; სადღეგრძელო is a wish for long life.
   - id: toasts-departed-06
     en: Let us stand.
     ka: ფეხზე ავდგეთ.

@@ -29,7 +29,7 @@ phrases:
     note: თქვენები means "your people" and covers any relatives.
   - id: toasts-family-08
     en: May they live long!
-    ka: დიდხანს ეცოცხლოთ!
+    ka: დიდხანს იცოცხლონ!
   - id: toasts-family-09
     en: To mothers!
     ka: დედებს გაუმარჯოს!
@@ -72,8 +72,8 @@ phrases:
     en: To all our relatives!
     ka: მთელ ჩვენს ნათესაობას გაუმარჯოს!
   - id: toasts-family-21
-    en: The men drink this one standing!
-    ka: კაცები ფეხზე ამდგარი ვსვამთ!
+    en: Gentlemen, let's stand!
+    ka: კაცებო, ფეხზე ავდგეთ!
     speaker: them
   - id: toasts-family-22
     en: To the ladies!

@@ -1,6 +1,6 @@
 აგვირჩევია: ა-გვ-ი-რჩევ-ი-ა, perfect of არჩევა with a first-person plural subject
 ავალაგო: ა-ვ-ა-ლაგ-ო, first-person optative of ალაგება
-ამერიკანო: the loanword for an americano, as cafés spell it
+ამერიკანო: nominative of the vowel-stem loanword for an americano
 ანაფილაქსიაა: the medical loanword ანაფილაქსია with the copula -ა
 აუტანლობა: abstract noun from აუტანელი, the medical term for intolerance
 აჯაფსანდალს: dative of აჯაფსანდალი, which is in Wiktionary
@@ -38,10 +38,11 @@
 ზეთშია: ზეთი with -ში and the copula -ა
 თმაა: თმა with the copula -ა
 თხილზე: თხილი with -ზე, the postposition that ალერგია takes
+ისპანახის: ისპანახ-ის, genitive of ისპანახი, which is in Wiktionary
 კარაქში: კარაქი with -ში
 კერძებია: plural of კერძი with the copula -ა
 კეშიუზე: the loanword კეშიუ, cashew, with -ზე
-კრევეტი: the loanword for a prawn, as menus spell it
+კრევეტი: კრევეტ-ი, nominative of the loanword for a prawn
 კუბდარი: in Wiktionary
 ლეპტოპით: instrumental of ლეპტოპი, which is in Wiktionary
 ლობიანი: in Wiktionary
@@ -74,8 +75,7 @@
 უკოფეინო: უ-კოფეინ-ო, privative of კოფეინი
 ფისტაზე: ფისტა, which is in Wiktionary, with -ზე
 ფქვილისაა: genitive of ფქვილი with the extension vowel and the copula -ა
-ფხალი: the name of the dish as menus spell it, a variant of მხალი
-ფხალის: genitive of ფხალი, as in the menu item ფხალის ასორტი
+ფხალი: ფხალ-ი, nominative of the name of the dish, a variant of მხალი
 ქათამია: ქათამი with the copula -ა
 ქათამსაც: dative of ქათამი with the extension vowel and the particle -ც
 ქოშერი: the loanword for kosher, in the nominative
@@ -93,7 +93,7 @@
 ჩამისხით: ჩა-მ-ი-სხ-ი-თ, polite imperative of ჩასხმა with a first-person object
 ჩაქაფულში: ჩაქაფული, which is in Wiktionary, with -ში
 ჩაცმულს: dative of ჩაცმული, past participle of ჩაცმა
-ცელიაკია: the medical loanword for coeliac disease
+ცელიაკია: nominative of the vowel-stem medical loanword for coeliac disease
 ცოტამაც: ergative of ცოტა with the extension vowel and the particle -ც
 ცხარეა: ცხარე with the copula -ა
 წვნიანია: წვნიანი with the copula -ა

@@ -57,7 +57,6 @@
 ასხამთ: ა-სხ-ამ-თ, polite present of ასხამს, to pour
 დანატოვარს: dative of და-ნა-ტოვ-არ-ი, the past participle of დატოვება
 თქვენებსაც: dative of თქვენები, your people, with the particle -აც
-ეცოცხლოთ: ე-ცოცხლ-ო-თ, third-person plural perfect subjunctive of ცოცხლობს, used in wishes
 დედმამიშვილებს: dative plural of დედმამიშვილი
 ბებიებსა: dative plural of ბებია with the extension -ა before და
 ბაბუებს: dative plural of ბაბუა
@@ -72,8 +71,8 @@
 გაუძეხით: გა-უ-ძეხ-ი-თ, polite aorist of გაძღოლა, whose stem is ძეხ in the first and second persons
 გასინჯავთ: გა-სინჯ-ავ-თ, polite future of გასინჯვა
 გამასინჯეთ: გა-მ-ა-სინჯ-ე-თ, polite imperative of გაასინჯებს with a first-person object
-ქისი: the name of a Kakhetian white grape
-ხვანჭკარა: the name of a village in Racha and its wine
+ქისი: ქის-ი, nominative of the name of a Kakhetian white grape
+ხვანჭკარა: nominative of the vowel-stem name of a village in Racha and its wine
 ყურძენია: ყურძენი with the copula -ა
 მწკლარტეა: მწკლარტე, astringent, with the copula -ა
 გადავღვარო: გადა-ვ-ღვარ-ო, first-person optative of გადაღვრა
