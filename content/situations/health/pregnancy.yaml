@@ -41,7 +41,7 @@ phrases:
     speaker: them
   - id: pregnancy-12
     en: My period is late.
-    ka: მენსტრუაცია მიგვიანებს.
+    ka: მენსტრუაცია დამიგვიანდა.
     note: In conversation a period is often called ციკლი, "cycle".
   - id: pregnancy-13
     en: I have painful periods.
@@ -88,8 +88,9 @@ phrases:
     ka: წყლები დავღვარე.
   - id: pregnancy-26
     en: How often are your contractions?
-    ka: რა სიხშირით გაქვთ შეტევები?
+    ka: რა სიხშირით გაქვთ შეკუმშვები?
     speaker: them
+    note: Contractions are also called ტკივილები, "pains".
   - id: pregnancy-27
     en: Take me to the maternity hospital.
     ka: სამშობიაროში წამიყვანეთ.

@@ -86,5 +86,5 @@ phrases:
     ka: ვერტმფრენს ვაგზავნით.
     speaker: them
   - id: rescue-25
-    en: When will you reach us?
-    ka: როდის მოხვალთ ჩვენთან?
+    en: How soon will the rescuers get here?
+    ka: მაშველები რამდენ ხანში მოვლენ?

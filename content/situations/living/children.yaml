@@ -15,8 +15,8 @@ phrases:
     ka: ბავშვს სად გამოვუცვალო?
   - id: children-03
     en: I need baby formula.
-    ka: ჩვილის ხელოვნური კვება მჭირდება.
-    note: Literally "artificial feeding for an infant". Show a photo of your usual tin.
+    ka: ბავშვის ხელოვნური საკვები მჭირდება.
+    note: Literally "artificial baby food". Show a photo of your usual tin.
   - id: children-04
     en: How many months old is the baby?
     ka: რამდენი თვისაა?
@@ -71,7 +71,7 @@ phrases:
     ka: ხელი არ ახლო!
     register: familiar
   - id: children-19
-    en: Give me your hand.
+    en: Hold my hand.
     ka: ხელი მომკიდე.
     register: familiar
   - id: children-20

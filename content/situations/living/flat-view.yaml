@@ -68,6 +68,7 @@ phrases:
   - id: flat-view-17
     en: Is there central heating?
     ka: ცენტრალური გათბობა არის?
+    note: This usually means radiators run from the flat's own gas boiler.
   - id: flat-view-18
     en: It's heated by a gas heater.
     ka: გაზის გამათბობლით თბება.

@@ -16,8 +16,8 @@ phrases:
     ka: რომელ ბინაში ცხოვრობთ?
     speaker: them
   - id: neighbours-05
-    en: I live below you.
-    ka: თქვენს ქვემოთ ვცხოვრობ.
+    en: I live on the floor below.
+    ka: ქვედა სართულზე ვცხოვრობ.
   - id: neighbours-06
     en: Did you buy it or are you renting?
     ka: იყიდეთ თუ ქირით ხართ?

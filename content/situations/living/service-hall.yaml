@@ -18,7 +18,7 @@ phrases:
   - id: service-hall-04
     en: Where is the Public Service Hall?
     ka: იუსტიციის სახლი სად არის?
-    note: Literally "House of Justice". A word-for-word version of the English name will not be recognised.
+    note: Literally "House of Justice". A word-for-word version of the English name may not be recognised.
   - id: service-hall-05
     en: What have you come about?
     ka: რა საკითხზე ხართ?

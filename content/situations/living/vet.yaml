@@ -80,7 +80,7 @@ phrases:
   - id: vet-23
     en: I found this puppy in the street.
     ka: ეს ლეკვი ქუჩაში ვიპოვე.
-    note: A kitten is კნუტი. An ear tag shows that a street dog has been through a vaccination and neutering scheme.
+    note: A kitten is კნუტი. A street dog with an ear tag has usually been neutered and vaccinated, but the vaccination may be out of date.
   - id: vet-24
     en: It was hit by a car.
     ka: მანქანა დაეჯახა.

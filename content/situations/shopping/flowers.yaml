@@ -1,5 +1,5 @@
 title: Flowers and cakes to give
-advice: By custom an odd number of stems is for happy occasions and an even number for funerals, so tell the florist what they are for. Order a cake a day or two ahead and show the inscription in writing.
+advice: Many people give an odd number of stems on happy occasions and keep even numbers for funerals, so tell the florist what they are for. Order a cake a day or two ahead and show the inscription in writing.
 search: [florist, bouquet, roses, birthday cake, present, gift, patisserie, wreath, candles, inscription]
 phrases:
   - id: flowers-01

@@ -78,8 +78,8 @@ phrases:
     en: Cut me a copy of this key, please.
     ka: ამ გასაღების ასლი გამიკეთეთ.
   - id: repairs-23
-    en: Can you do it while I wait?
-    ka: ახლავე გააკეთებთ, რომ დაგელოდოთ?
+    en: Can you do it right now? Shall I wait?
+    ka: ახლავე გააკეთებთ? დაგელოდოთ?
   - id: repairs-24
     en: It'll be ready in an hour.
     ka: ერთ საათში მზად იქნება.

@@ -97,7 +97,7 @@ phrases:
     ka: ეს სალარო მუშაობს?
   - id: supermarket-26
     en: Please go to the next till.
-    ka: გვერდით სალაროსთან მიბრძანდით.
+    ka: გვერდითა სალაროსთან მიბრძანდით.
     speaker: them
   - id: supermarket-27
     en: Would you like a bag?
@@ -116,8 +116,8 @@ phrases:
     en: The shelf showed a different price.
     ka: თაროზე სხვა ფასი ეწერა.
   - id: supermarket-31
-    en: You scanned this twice.
-    ka: ეს ორჯერ გაატარეთ.
+    en: This has been scanned twice.
+    ka: ეს ორჯერ არის გატარებული.
   - id: supermarket-32
     en: I don't want this after all.
     ka: ეს აღარ მინდა.

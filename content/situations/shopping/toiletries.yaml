@@ -90,7 +90,7 @@ phrases:
     ka: სანთებელა ან ასანთი მომეცით.
   - id: toiletries-25
     en: Where can I buy deodorant?
-    ka: დეზოდორანტი სად ვიყიდო?
+    ka: დეოდორანტი სად ვიყიდო?
     pattern: toiletries-where-to-buy
   - id: toiletries-26
     en: Where can I buy a razor?

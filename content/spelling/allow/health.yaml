@@ -91,7 +91,7 @@
 მოვაწერ: მო-ვ-ა-წერ, first-person future of ხელის მოწერა
 გინეკოლოგი: in Wiktionary
 ვკვებავ: ვ-კვებ-ავ, first-person present of კვება
-მიგვიანებს: მ-ი-გვიან-ებ-ს, present of დაგვიანება with a first-person indirect object
+დამიგვიანდა: და-მ-ი-გვიან-დ-ა, the aorist დაგვიანდა with a first-person indirect object
 საფენები: plural of საფენი
 ტამპონები: plural of ტამპონი (in Wiktionary)
 პრეზერვატივები: plural of პრეზერვატივი

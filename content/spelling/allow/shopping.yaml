@@ -22,7 +22,7 @@
 დავყნოსო: და-ვ-ყნოს-ო, optative first singular of დაყნოსვა
 დამიჭრით: და-მ-ი-ჭრ-ი-თ, future second plural of დაჭრა with a first-person beneficiary
 დამპალია: the participle დამპალი (rotten) with the copula -ა
-დეზოდორანტი: the usual loanword for deodorant, nominative
+დეოდორანტი: დეოდორანტ-ი, nominative of the loanword for deodorant
 დილითაა: დილით (in the morning) with the extension -ა and the copula
 დროინდელია: დროინდელი (of the time of) with the copula -ა
 ზაფრანაა: ზაფრანა, in Wiktionary, with the copula -ა
