@@ -19,11 +19,11 @@ phrases:
     en: I need it for five days.
     ka: ხუთი დღით მჭირდება.
   - id: car-hire-06
-    en: I need a four-wheel drive.
+    en: I need an off-road car.
     ka: მაღალი გამავლობის მანქანა მჭირდება.
     note: In conversation any such car is a ჯიპი, whatever its make.
   - id: car-hire-07
-    en: Are all four wheels driven?
+    en: Is it four-wheel drive?
     ka: ოთხივე თვალი წამყვანია?
     note: თვალი, "eye", is also a wheel.
   - id: car-hire-08

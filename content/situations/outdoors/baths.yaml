@@ -45,18 +45,18 @@ phrases:
     en: Is the scrub included?
     ka: ქისა ფასში შედის?
   - id: baths-12
-    en: You pay the scrubber separately.
+    en: You pay the scrub attendant separately.
     ka: მექისეს ცალკე გადაუხდით.
     speaker: them
     note: Keep some cash for the მექისე, the attendant who scrubs you.
   - id: baths-13
-    en: I'd prefer a female scrubber.
+    en: I'd prefer a female scrub attendant.
     ka: ქალი მექისე მირჩევნია.
   - id: baths-14
-    en: I'd prefer a male scrubber.
+    en: I'd prefer a male scrub attendant.
     ka: კაცი მექისე მირჩევნია.
   - id: baths-15
-    en: The scrubber will come in fifteen minutes.
+    en: The scrub attendant will come in fifteen minutes.
     ka: მექისე თხუთმეტ წუთში შემოვა.
     speaker: them
   - id: baths-16

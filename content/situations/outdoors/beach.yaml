@@ -80,7 +80,7 @@ phrases:
     ka: ვიღაც იხრჩობა!
   - id: beach-23
     en: Are there jellyfish in the water?
-    ka: წყალში მედუზები არის?
+    ka: წყალში მედუზები არიან?
   - id: beach-24
     en: We'd like a boat trip.
     ka: კატერით გასეირნება გვინდა.

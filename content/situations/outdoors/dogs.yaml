@@ -73,8 +73,7 @@ phrases:
     note: Say it to the dog in a low, firm voice, without staring or waving your arms.
   - id: dogs-20
     en: Get back!
-    ka: უკან დაიხიე!
-    register: familiar
+    ka: უკან!
   - id: dogs-21
     en: Is it a stray?
     ka: ქუჩის ძაღლია?

@@ -100,8 +100,9 @@ phrases:
     pattern: hike-plan-will-we-need
   - id: hike-plan-27
     en: Will we need a torch?
-    ka: ფანარი დაგვჭირდება?
+    ka: ფარანი დაგვჭირდება?
     pattern: hike-plan-will-we-need
+    note: In speech a torch is often ფანარი.
   - id: hike-plan-28
     en: Will we need a permit?
     ka: საშვი დაგვჭირდება?

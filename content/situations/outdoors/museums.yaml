@@ -50,7 +50,7 @@ phrases:
     en: What should we see first?
     ka: ჯერ რა ვნახოთ?
   - id: museums-13
-    en: The exhibition is one floor up.
+    en: The exhibition is upstairs.
     ka: გამოფენა ზედა სართულზეა.
     speaker: them
   - id: museums-14

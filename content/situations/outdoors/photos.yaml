@@ -64,11 +64,12 @@ phrases:
   - id: photos-18
     en: Send it to me too.
     ka: მეც გამომიგზავნეთ.
-    note: The მ in გამომიგზავნეთ means "to me"; a გ in its place means "to you".
+    note: The მ after გამო- means "to me". Compare the გ, "to you", in გამოგიგზავნით.
   - id: photos-19
     en: Turn off the flash.
-    ka: განათება გამორთეთ.
+    ka: ბლიცი გამორთეთ.
     speaker: them
+    note: Attendants may also call the flash განათება, "lighting".
   - id: photos-20
     en: No photography
     ka: გადაღება აკრძალულია

@@ -3,8 +3,8 @@ advice: Helmets are not always offered, so ask for one and look over the gear be
 search: [horse, horseback, riding, rafting, paragliding, helmet, life jacket, saddle, pack horse, adventure, tandem]
 phrases:
   - id: riding-01
-    en: It's my first time.
-    ka: ჩემთვის პირველად არის.
+    en: I've never tried this before.
+    ka: აქამდე არასდროს მიცდია.
   - id: riding-02
     en: Do you have a helmet?
     ka: ჩაფხუტი გაქვთ?
@@ -40,8 +40,8 @@ phrases:
     ka: ბარგისთვის ცხენი გვჭირდება.
     note: The owner usually comes too, so ask whether the price covers him and his own horse.
   - id: riding-12
-    en: The saddle is slipping.
-    ka: უნაგირი ცურავს.
+    en: The saddle is loose.
+    ka: უნაგირი მოშვებულია.
   - id: riding-13
     en: Pull on the reins.
     ka: სადავე მოქაჩეთ.
@@ -50,8 +50,8 @@ phrases:
     en: Help me get down.
     ka: ჩამოსვლაში დამეხმარეთ.
   - id: riding-15
-    en: Is the rafting suitable for beginners?
-    ka: რაფტინგი დამწყებებისთვის შეიძლება?
+    en: Do you have rafting for beginners?
+    ka: დამწყებებისთვის რაფტინგი გაქვთ?
     note: Signs also use the native word, ჯომარდობა.
   - id: riding-16
     en: Put on the life jacket.

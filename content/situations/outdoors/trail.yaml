@@ -55,7 +55,7 @@ phrases:
     ka: დაღამებამდე მივალთ?
   - id: trail-15
     en: Is this spring water drinkable?
-    ka: ამ წყაროს წყალი ისმევა?
+    ka: ამ წყაროს წყალი ისმება?
     note: A spring that stains the rocks orange is mineral water, known as მჟავე წყალი, "sour water".
   - id: trail-16
     en: Where should we cross the river?

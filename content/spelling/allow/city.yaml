@@ -31,7 +31,7 @@
 მოსწევთ: მო-ს-წევ-თ, polite future of მოწევა
 ნარიყალაზე: ნარიყალა, which is in Wiktionary, with -ზე
 ნაღდით: instrumental of ნაღდი, which is in Wiktionary
-პანდუსი: the standard loanword for a ramp, attested in Georgian accessibility and building forms
+პანდუსი: პანდუს-ი, nominative of the loanword for a ramp
 რუსთაველისკენ: genitive of the name რუსთაველი with -კენ
 საბაგიროს: dative and genitive of საბაგირო, which is in Wiktionary
 საბურთალოზე: საბურთალო, which is in Wiktionary, with -ზე

@@ -20,7 +20,6 @@
 ფრესკებია: ფრესკ-ებ-ი-ა, plural of ფრესკა with the copula
 გაგვატარეთ: გა-გვ-ა-ტარ-ე-თ, polite imperative of გატარება with a first-person plural object
 დაბმულია: და-ბმ-ულ-ი-ა, past participle of დაბმა with the copula
-დაიხიე: და-ი-ხი-ე, familiar imperative of დახევა, to retreat
 მოვეფერო: მო-ვ-ე-ფერ-ო, first-person optative of მოფერება
 მარშრუტია: მარშრუტი with the copula -ა
 უშგულში: the place name უშგული with -ში
@@ -39,6 +38,7 @@
 გადავიღო: გადა-ვ-ი-ღ-ო, first-person optative of გადაღება
 დრონის: genitive of დრონი, the loanword for a drone
 მჯდარხართ: მჯდარ-ხარ-თ, polite perfect of ჯდომა
+მოშვებულია: მო-შვ-ებ-ულ-ი-ა, past participle of მოშვება, to slacken, with the copula
 მოქაჩეთ: მო-ქაჩ-ე-თ, polite imperative of მოქაჩვა
 რაფტინგი: the loanword for rafting, with the nominative -ი
 დამწყებებისთვის: დამწყებ-ებ-ის-თვის, genitive plural of დამწყები with -თვის
@@ -54,7 +54,7 @@
 თხილამურების: თხილამურ-ებ-ის, genitive plural of თხილამური
 ტრასებია: ტრას-ებ-ი-ა, plural of ტრასა with the copula
 სნოუბორდი: the loanword for a snowboard, with the nominative -ი
-ბათინკები: plural of ბათინკი, the everyday loanword for a boot
+ბათინკები: plural of ბათინკი, which is in CLDR
 სამაგრები: plural of სამაგრი, which is in the ka_GE.spell forms
 გამისწორეთ: გა-მ-ი-სწორ-ე-თ, polite imperative of გასწორება with a first-person object
 ინსტრუქტორი: in Wiktionary
