@@ -63,8 +63,8 @@ phrases:
     en: Stay strong.
     ka: გამაგრდით.
   - id: condolences-18
-    en: If you need anything, I'm here.
-    ka: თუ რამე დაგჭირდებათ, აქ ვარ.
+    en: If you need anything, you can count on me.
+    ka: თუ რამე დაგჭირდებათ, ჩემი იმედი გქონდეთ.
   - id: condolences-19
     en: I'll look after the children.
     ka: ბავშვებს მე მივხედავ.
@@ -75,7 +75,7 @@ phrases:
     en: Please stay for the funeral meal.
     ka: ქელეხში დარჩით.
     speaker: them
-    note: At the ქელეხი the toasts are solemn. Follow the others, and do not say გაუმარჯოს for the dead.
+    note: At the ქელეხი the toasts are solemn, and those to the dead usually go without გაუმარჯოს. Follow the others.
   - id: condolences-22
     en: When is the fortieth day?
     ka: ორმოცი როდის არის?

@@ -13,7 +13,7 @@ phrases:
     register: familiar
     note: Literally "your troubles on me". It also softens a request.
   - id: endearments-03
-    en: My good friend
+    en: My dear one
     ka: ჩემო კარგო
     register: familiar
     note: Literally "my good one". Say it to someone your own age or younger.

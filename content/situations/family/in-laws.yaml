@@ -26,7 +26,7 @@ phrases:
     en: Nino, these flowers are for you.
     ka: ქალბატონო ნინო, ეს ყვავილები თქვენთვისაა.
     register: polite
-    note: The respectful ქალბატონო for a woman and ბატონო for a man go with the first name.
+    note: The respectful ქალბატონო for a woman and ბატონო for a man usually go with the first name.
   - id: in-laws-07
     en: Davit, it's an honour to meet you.
     ka: ბატონო დავით, თქვენი გაცნობა ჩემთვის პატივია.

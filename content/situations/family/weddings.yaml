@@ -88,7 +88,7 @@ phrases:
   - id: weddings-24
     en: Why do they break a plate?
     ka: თეფშს რატომ ტეხენ?
-    note: The couple stamp on a plate at the threshold for luck.
+    note: The couple often stamp on a plate at the threshold for luck.
   - id: weddings-25
     en: May your family grow!
     ka: გამრავლდით!

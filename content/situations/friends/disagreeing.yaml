@@ -65,8 +65,8 @@ phrases:
     speaker: them
     note: Answer with sympathy, and let the speaker choose how much to tell.
   - id: disagreeing-16
-    en: I'm sorry you all went through that.
-    ka: ვწუხარ, რომ ეს გადაიტანეთ.
+    en: I'm so sorry that happened.
+    ka: ძალიან ვწუხვარ, რომ ასე მოხდა.
   - id: disagreeing-17
     en: It's a painful subject for us.
     ka: ეს ჩვენთვის მტკივნეული თემაა.

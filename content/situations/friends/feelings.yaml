@@ -75,7 +75,7 @@ phrases:
   - id: feelings-20
     en: I'm so sorry to hear that.
     ka: გული დამწყდა.
-    note: Literally "my heart snapped". For disappointments, not for a death.
+    note: Literally "my heart snapped". To someone who has been bereaved, say ვიზიარებ first.
   - id: feelings-21
     en: I understand how you feel.
     ka: მესმის შენი.

@@ -60,8 +60,8 @@ phrases:
     speaker: them
     register: familiar
   - id: learning-16
-    en: I can't hear the difference.
-    ka: განსხვავება არ მესმის.
+    en: I can't tell these sounds apart.
+    ka: ამ ბგერებს ვერ ვარჩევ.
     note: Hold a hand before your mouth. ქ, თ and ფ come with a puff of air; კ, ტ and პ do not.
   - id: learning-17
     en: Give me an example.

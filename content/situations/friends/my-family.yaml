@@ -46,7 +46,7 @@ phrases:
     ka: გოგო და ბიჭი.
   - id: my-family-11
     en: How old are they?
-    ka: რამდენი წლისები არიან?
+    ka: რამდენი წლის არიან?
     speaker: them
   - id: my-family-12
     en: They're grown up now.

@@ -77,7 +77,7 @@ phrases:
     note: Literally "I'll come by for you", by car or on foot.
   - id: plans-18
     en: That's settled, then.
-    ka: მაშინ შევთანხმდით.
+    ka: კარგი, შევთანხმდით.
   - id: plans-19
     en: Call me when you set off.
     ka: რომ გამოხვალ, დამირეკე.
@@ -107,9 +107,10 @@ phrases:
     en: Let's put it off to another day.
     ka: სხვა დღისთვის გადავდოთ.
   - id: plans-27
-    en: Let's be in touch tomorrow.
-    ka: ხვალ შევეხმიანოთ.
+    en: I'll be in touch tomorrow.
+    ka: ხვალ შეგეხმიანები.
     speaker: them
+    register: familiar
     note: This leaves the plan open; nothing is fixed yet.
   - id: plans-28
     en: Let me know if anything changes.

@@ -34,10 +34,10 @@ phrases:
     ka: კაი.
     register: familiar
   - id: slang-08
-    en: No way!
+    en: Oh, come on!
     ka: კაი, რა!
     register: familiar
-    note: Disbelief or "oh, come off it", depending on the tone.
+    note: Protest, pleading or disbelief, depending on the tone.
   - id: slang-09
     en: I ate it all without meaning to.
     ka: შემომეჭამა.
@@ -86,7 +86,7 @@ phrases:
     en: I can't be bothered.
     ka: მეზარება.
   - id: slang-20
-    en: I couldn't care less.
+    en: I don't give a damn.
     ka: მკიდია.
     register: familiar
     note: Coarse. Worth recognising, but risky to say.

@@ -13,7 +13,7 @@
 გამოგივლით: გამო-გ-ი-ვლ-ი-თ, future of გამოვლა with a second-person object
 გამოსვენება: გამო-სვენ-ებ-ა, verbal noun for carrying out the deceased
 გამრავლდით: გა-მრავლ-დ-ი-თ, plural intransitive imperative of გამრავლება
-გაცივდება: გა-ცივ-დ-ებ-ა, third-person intransitive future of გაციება
+გაცივდება: გა-ცივ-დ-ებ-ა, third-person intransitive future of გაცივება
 გაცოცხლოთ: გ-ა-ცოცხლ-ო-თ, optative of აცოცხლებს with a second-person plural object
 გეპატიჟებით: გ-ე-პატიჟ-ებ-ი-თ, first-person present of ეპატიჟება with a second-person plural object
 გვიდგახართ: გვ-ი-დგა-ხარ-თ, second-person plural present of დგომა with a first-person plural object

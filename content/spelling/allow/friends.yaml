@@ -12,7 +12,6 @@
 ვიმეგობროთ: ვ-ი-მეგობრ-ო-თ, first-person plural optative of მეგობრობს
 ვიჩქარებთ: ვ-ი-ჩქარ-ებ-თ, first-person plural future of ჩქარობს, used after ნუ
 ვოთსაპზე: the brand name WhatsApp in Georgian script with the postposition -ზე
-ვწუხარ: ვ-წუხ-ვარ in its standard form without the second ვ, first-person present of წუხს
 ინჟინრად: adverbial case of ინჟინერი, with the syncope of ინჟინრის in the Crúbadán counts
 ინსტაგრამზე: the brand name Instagram in Georgian script with the postposition -ზე
 ლოკაცია: nominative of the loanword for a location shared on a map
@@ -24,9 +23,9 @@
 პაემანია: პაემანი, a date, with the copula -ა
 პრეზერვატივით: instrumental case of პრეზერვატივი
 საქმიანობ: საქმიან-ობ, second-person present of საქმიანობს
-ტეხავს: in Wiktionary
+ტეხავს: in Wiktionary, as slang
 ყიყინებს: in Wiktionary
-შევეხმიანოთ: შე-ვ-ე-ხმიან-ო-თ, first-person plural optative of შეხმიანება
+შეგეხმიანები: შე-გ-ე-ხმიან-ებ-ი, first-person future of შეხმიანება with a second-person object
 შემომეჭამა: შემო-მ-ე-ჭამ-ა, involuntary aorist of ჭამა with a first-person experiencer
 შეცვლილხარ: შე-ცვლ-ილ-ხარ, second-person perfect of the intransitive შეიცვლება
 ჩაგეხუტო: ჩა-გ-ე-ხუტ-ო, first-person optative of ჩახუტება with a second-person object
@@ -34,5 +33,4 @@
 ჩამიგდე: ჩა-მ-ი-გდ-ე, familiar imperative of ჩაგდება with a first-person object
 ჩატში: the loanword ჩატი, an online chat, with the postposition -ში
 წამოვიყვანო: წამო-ვ-ი-ყვან-ო, first-person optative of წამოყვანა
-წლისები: წლ-ის-ებ-ი, plural built on the genitive of წელი, used for the ages of several people
 ხინკალია: ხინკალი with the copula -ა
