@@ -1,6 +1,6 @@
 title: Walnut and nut allergy
 free: yes
-advice: Ground walnut is hidden in pkhali, aubergine rolls, satsivi, bazhe, kharcho and many salads and sauces, and the general word for nuts, თხილეული, may not bring it to mind, so name each nut. Show these lines to the cook as well as the waiter, carry your medication, and call 112 at once for a severe reaction.
+advice: Ground walnut is hidden in pkhali, aubergine rolls, satsivi, bazhe, kharcho and many salads and sauces, and the general word for nuts, თხილეული, may not bring it to mind, so name each nut. Show these lines to the cook as well as the waiter and carry your medication; in a severe reaction, use your adrenaline pen at once and call 112.
 search: [nuts, allergic, allergy, walnut, hazelnut, peanut, almond, tree nuts, anaphylaxis, epipen, epinephrine, cross-contamination]
 phrases:
   - id: nut-allergy-01
@@ -15,7 +15,7 @@ phrases:
     ka: სულ ცოტამაც კი შეიძლება მომკლას.
   - id: nut-allergy-04
     en: I can't have walnuts in any form.
-    ka: კაკალი არანაირი სახით არ შეიძლება ჩემთვის.
+    ka: ჩემთვის კაკალი არანაირი სახით არ შეიძლება.
     note: კაკალი is the whole walnut or the tree. Listen for both კაკალი and ნიგოზი.
   - id: nut-allergy-05
     en: I'm allergic to hazelnuts.
@@ -60,6 +60,7 @@ phrases:
     en: There are no walnuts in this dish.
     ka: ამ კერძში ნიგოზი არ არის.
     speaker: them
+    note: Listen for არ, "not". Without it, ნიგოზი არის means that there are walnuts. Ask again if you are unsure.
   - id: nut-allergy-17
     en: Can you make it without walnuts?
     ka: შეგიძლიათ ნიგვზის გარეშე მოამზადოთ?
@@ -90,9 +91,11 @@ phrases:
   - id: nut-allergy-25
     en: My throat is swelling, I can't breathe!
     ka: ყელი მისივდება, ვერ ვსუნთქავ!
+    note: This is about yourself. For your child or anyone else, say ყელი უსივდება, ვერ სუნთქავს.
   - id: nut-allergy-26
     en: It's anaphylaxis, call an ambulance!
-    ka: ანაფილაქსიაა, სასწრაფო გამოიძახეთ!
+    ka: ანაფილაქსიაა, სასწრაფოს გამოუძახეთ!
   - id: nut-allergy-27
-    en: My adrenaline injector is in my bag.
+    en: My adrenaline pen is in my bag.
     ka: ადრენალინის შპრიცი ჩანთაში მაქვს.
+    note: To have someone inject you, say ადრენალინი ბარძაყში გამიკეთეთ and point to your outer thigh.

@@ -1,5 +1,5 @@
 title: Other food allergies
-advice: "Menus do not always mark allergens, so ask about the ingredients by name: flour and bread as well as gluten, cheese and butter as well as milk. Carry your medication, and call 112 at once for a severe reaction."
+advice: "Menus do not always mark allergens, so ask about the ingredients by name: flour and bread as well as gluten, cheese and butter as well as milk. Carry your medication; in a severe reaction, use your adrenaline pen at once and call 112."
 search: [allergic, gluten, coeliac, celiac, wheat, dairy, lactose, egg, shellfish, sesame, soy, intolerance]
 patterns:
   - id: other-allergies-allergic-to
@@ -23,7 +23,7 @@ phrases:
     en: I'm allergic to milk.
     ka: რძეზე ალერგია მაქვს.
     pattern: other-allergies-allergic-to
-    note: This may be taken to mean milk alone, so ask about cheese, butter and cream as well.
+    note: This may be taken to mean milk alone, so also ask about cheese, butter, cream, მაწონი (yoghurt), არაჟანი (sour cream) and ერბო (ghee).
   - id: other-allergies-06
     en: I'm allergic to eggs.
     ka: კვერცხზე ალერგია მაქვს.
@@ -57,8 +57,8 @@ phrases:
     ka: ცელიაკია მაქვს.
     note: The condition is not widely known, so name the grains too.
   - id: other-allergies-14
-    en: I can't eat wheat, barley or rye.
-    ka: ხორბალს, ქერს და ჭვავს ვერ ვჭამ.
+    en: I can't eat wheat, barley or rye for health reasons.
+    ka: ჯანმრთელობის გამო ხორბალს, ქერს და ჭვავს ვერ ვჭამ.
   - id: other-allergies-15
     en: Is there wheat flour in this?
     ka: ამაში ხორბლის ფქვილი არის?
@@ -91,6 +91,7 @@ phrases:
     en: Can't you have even a little?
     ka: სულ ცოტაც არ შეიძლება?
     speaker: them
+    note: The question is phrased in the negative, so refuse in full with არა, არ შეიძლება.
   - id: other-allergies-24
     en: Even a little is life-threatening.
     ka: ცოტაც კი სიცოცხლისთვის საშიშია.
@@ -113,4 +114,5 @@ phrases:
     speaker: them
   - id: other-allergies-30
     en: I'm having an allergic reaction!
-    ka: ალერგიული რეაქცია მაქვს!
+    ka: ალერგიული რეაქცია დამეწყო!
+    note: Literally, it "has started for me". For someone else, say დაეწყო in place of დამეწყო.

@@ -6,19 +6,22 @@ phrases:
   - id: collapse-01
     en: I can't breathe!
     ka: ვერ ვსუნთქავ!
+    note: This is about yourself. For someone else, say ვერ სუნთქავს.
   - id: collapse-02
     en: It's anaphylaxis, call an ambulance!
     ka: ანაფილაქსიაა, სასწრაფოს გამოუძახეთ!
   - id: collapse-03
     en: He or she isn't breathing!
     ka: არ სუნთქავს!
-    note: Georgian has no separate "he" and "she", so these lines fit anyone.
+    note: Georgian has no separate "he" and "she", so this fits anyone but yourself.
   - id: collapse-04
     en: I'm having a severe allergic reaction.
-    ka: მძიმე ალერგიული რეაქცია მაქვს.
+    ka: მძიმე ალერგიული რეაქცია დამეწყო.
+    note: Literally, it "has started for me". For someone else, say დაეწყო in place of დამეწყო.
   - id: collapse-05
     en: My throat is swelling up.
     ka: ყელი მისივდება.
+    note: For someone else, say ყელი უსივდება.
   - id: collapse-06
     en: My adrenaline pen is in my bag.
     ka: ადრენალინის შპრიცი ჩანთაში მაქვს.
@@ -26,7 +29,7 @@ phrases:
   - id: collapse-07
     en: Inject the adrenaline into my thigh!
     ka: ადრენალინი ბარძაყში გამიკეთეთ!
-    note: Point to the outer side of your thigh.
+    note: Point to the outer thigh. გამიკეთეთ means "inject me"; for someone else, say გაუკეთეთ.
   - id: collapse-08
     en: I have chest pain.
     ka: გულმკერდი მტკივა.
@@ -67,6 +70,7 @@ phrases:
     en: Is he or she breathing?
     ka: სუნთქავს?
     speaker: them
+    note: If the person is unresponsive and only gasping, answer ნორმალურად არ სუნთქავს, "not breathing normally", and start chest compressions.
   - id: collapse-20
     en: Yes, but with difficulty.
     ka: კი, მაგრამ უჭირს.

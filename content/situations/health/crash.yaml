@@ -11,6 +11,7 @@ phrases:
   - id: crash-03
     en: Don't move the injured person!
     ka: დაშავებული არ გაანძრიოთ!
+    note: Move them only if they are in immediate danger or aren't breathing normally, or if 112 tells you to.
   - id: crash-04
     en: Two people are hurt.
     ka: ორი ადამიანი დაშავდა.

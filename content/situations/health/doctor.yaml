@@ -26,7 +26,7 @@ phrases:
     ka: დღეს მიმიღებთ?
   - id: doctor-08
     en: Can a doctor make a home visit?
-    ka: ექიმის სახლში გამოძახება შეიძლება?
+    ka: სახლში ექიმის გამოძახება შეიძლება?
   - id: doctor-09
     en: How much is a consultation?
     ka: კონსულტაცია რა ღირს?

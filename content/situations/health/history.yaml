@@ -45,8 +45,8 @@ phrases:
     en: I have epilepsy.
     ka: ეპილეფსია მაქვს.
   - id: history-13
-    en: I'm being treated for depression.
-    ka: დეპრესიას ვმკურნალობ.
+    en: I have depression and am being treated for it.
+    ka: დეპრესია მაქვს და ვმკურნალობ.
   - id: history-14
     en: I get panic attacks.
     ka: პანიკური შეტევები მაქვს ხოლმე.

@@ -1,5 +1,5 @@
 title: Injuries and bites
-advice: Rabies occurs in Georgia, so wash any animal bite or scratch with soap and running water for fifteen minutes and see a doctor the same day. After a snake bite, keep still and call 112.
+advice: Rabies occurs in Georgia, so wash a bite or scratch from any mammal with soap and running water for fifteen minutes and see a doctor the same day. After a snake bite, keep still and call 112.
 search: [cut, bleeding, burn, sprain, broken, fracture, dog bite, snake, tick, rabies, tetanus, wound]
 patterns:
   - id: injuries-bit-me
@@ -9,6 +9,7 @@ phrases:
   - id: injuries-01
     en: I can't stop the bleeding.
     ka: სისხლდენას ვერ ვაჩერებ.
+    note: Keep firm pressure on the wound and call 112.
   - id: injuries-02
     en: I think I've broken my leg.
     ka: მგონი, ფეხი მოვიტეხე.
@@ -57,7 +58,7 @@ phrases:
   - id: injuries-15
     en: A bee stung me.
     ka: ფუტკარმა მიკბინა.
-    note: In everyday Georgian, bees "bite" too.
+    note: In everyday Georgian, bees "bite" too. Call 112 for a swelling throat, trouble breathing or faintness.
   - id: injuries-16
     en: A cat scratched me.
     ka: კატამ დამკაწრა.

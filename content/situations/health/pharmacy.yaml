@@ -86,6 +86,7 @@ phrases:
     en: One tablet twice a day.
     ka: თითო ტაბლეტი დღეში ორჯერ.
     speaker: them
+    note: Only an example, so have your own dose written down. ერთხელ is once, ორჯერ twice and სამჯერ three times; თითო is one each time and ნახევარი a half.
   - id: pharmacy-23
     en: Take it after food.
     ka: ჭამის შემდეგ დალიეთ.
@@ -112,6 +113,7 @@ phrases:
   - id: pharmacy-29
     en: Can it be taken with this medicine?
     ka: ამ წამალთან ერთად შეიძლება?
+    note: Show the packet of the medicine you already take.
   - id: pharmacy-30
     en: Is it safe for a child?
     ka: ბავშვისთვის შეიძლება?

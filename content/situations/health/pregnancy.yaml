@@ -79,6 +79,7 @@ phrases:
   - id: pregnancy-23
     en: I can't feel the baby moving.
     ka: ბავშვის მოძრაობას ვერ ვგრძნობ.
+    note: Go to a maternity hospital or call 112 straight away. Don't wait until the next day.
   - id: pregnancy-24
     en: We'll do an ultrasound scan.
     ka: ექოსკოპიას გაგიკეთებთ.
