@@ -1,0 +1,110 @@
+import * as z from "zod/mini";
+
+import { logFailure } from "../log";
+import type { ServerClient } from "../network/server-client";
+import type { PersistedStore, ReadonlyStore } from "../storage/persisted-store";
+import { createLenientListSchema, type StoredFormat } from "../storage/stored-format";
+import { type Report, reportSchema } from "./schema";
+
+/** The delay after each failed attempt but the last, which makes five attempts. */
+const RETRY_DELAYS_MS = [3000, 15_000, 60_000, 300_000];
+/** Android limits a stored value to about 2 MB. */
+const MAX_SENT_REPORT_COUNT = 100;
+
+const queuedReportSchema = z.extend(reportSchema, {
+  status: z.enum(["queued", "sent", "failed"]),
+  attemptCount: z.int(),
+});
+
+export type QueuedReport = z.infer<typeof queuedReportSchema>;
+
+/** The user's reports, newest first. */
+export const REPORTS_FORMAT: StoredFormat<QueuedReport[]> = {
+  key: "alaverdi.reports",
+  schema: createLenientListSchema(queuedReportSchema),
+  migrations: [],
+  defaultValue: [],
+};
+
+export interface ReportQueue extends ReadonlyStore<QueuedReport[]> {
+  /** Starts sending `report`, and resolves once it is stored on the device. */
+  addReport(report: Report): Promise<void>;
+  /** Gives a failed report five new attempts. */
+  retryReport(id: string): void;
+  /** Sends every queued report now, without waiting for its retry delay. */
+  sendQueuedReports(): void;
+}
+
+export function createReportQueue(
+  store: PersistedStore<QueuedReport[]>,
+  server: Pick<ServerClient, "postReport">,
+  isOnline: () => boolean,
+): ReportQueue {
+  const sendingIds = new Set<string>();
+  const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+
+  function updateReport(id: string, changes: Partial<QueuedReport>): void {
+    store
+      .updateValue((reports) => reports.map((report) => (report.id === id ? { ...report, ...changes } : report)))
+      .catch(logFailure("Storing a report's status"));
+  }
+
+  async function sendReport(id: string): Promise<void> {
+    const report = store.getState().find((candidate) => candidate.id === id);
+    if (report?.status !== "queued" || sendingIds.has(id)) {
+      return;
+    }
+    clearTimeout(retryTimers.get(id));
+    sendingIds.add(id);
+    const wasOnline = isOnline();
+    const outcome = await server.postReport(reportSchema.parse(report)).then(
+      (isStored) => (isStored ? "stored" : "failed"),
+      () => (wasOnline && isOnline() ? "failed" : "offline"),
+    );
+    sendingIds.delete(id);
+
+    if (outcome === "stored") {
+      updateReport(id, { status: "sent" });
+    } else if (outcome === "failed") {
+      recordFailedAttempt(report);
+    } else if (isOnline()) {
+      // The connection returned during the request.
+      await sendReport(id);
+    }
+  }
+
+  function recordFailedAttempt({ id, attemptCount }: QueuedReport): void {
+    const delayMs = RETRY_DELAYS_MS[attemptCount];
+    updateReport(id, { attemptCount: attemptCount + 1, status: delayMs === undefined ? "failed" : "queued" });
+    if (delayMs !== undefined) {
+      retryTimers.set(
+        id,
+        setTimeout(() => void sendReport(id), delayMs),
+      );
+    }
+  }
+
+  return {
+    ...store,
+    addReport(report) {
+      const writePromise = store.updateValue((reports) => [
+        { ...report, status: "queued", attemptCount: 0 },
+        ...removeOldSentReports(reports),
+      ]);
+      void sendReport(report.id);
+      return writePromise;
+    },
+    retryReport(id) {
+      updateReport(id, { status: "queued", attemptCount: 0 });
+      void sendReport(id);
+    },
+    sendQueuedReports() {
+      store.getState().forEach(({ id }) => void sendReport(id));
+    },
+  };
+}
+
+function removeOldSentReports(reports: QueuedReport[]): QueuedReport[] {
+  const oldReports = new Set(reports.filter(({ status }) => status === "sent").slice(MAX_SENT_REPORT_COUNT));
+  return reports.filter((report) => !oldReports.has(report));
+}
