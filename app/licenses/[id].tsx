@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { LicenseTextScreen } from "@/lib/components/settings/licenses-screen";
+
+export default function LicenseTextRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <LicenseTextScreen packageIndex={Number(id)} />;
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import {
+  FlatList,
+  type FlatListProps,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+
+import { useSafeAreaSize } from "@/lib/hooks/use-safe-area-size";
+import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from "@/lib/theme";
+
+export const ITEM_GAP = 10;
+/** Small batches keep each render short on a slow phone. */
+const BATCH_PROPS = { initialNumToRender: 5, maxToRenderPerBatch: 4, windowSize: 7 };
+
+export function List<Item>(props: FlatListProps<Item>): ReactElement {
+  return (
+    <FlatList
+      {...BATCH_PROPS}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+/** Scrolling content with the spacing of a `List`. */
+export function ScrollColumn(props: ScrollViewProps): ReactElement {
+  return <ScrollView contentContainerStyle={styles.content} {...props} />;
+}
+
+interface GridProps<Item> {
+  items: Item[];
+  renderTile: (item: Item, index: number) => ReactElement;
+  header?: ReactElement;
+}
+
+const MIN_TILE_WIDTH = 138;
+const MAX_COLUMN_COUNT = 5;
+
+/** A list with as many columns as fit at the user's text size. */
+export function Grid<Item extends { id: string }>({ items, renderTile, header }: GridProps<Item>): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const rowWidth = Math.min(useSafeAreaSize().width, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING + ITEM_GAP;
+  const fittingCount = Math.floor(rowWidth / (MIN_TILE_WIDTH * fontScale + ITEM_GAP));
+  const columnCount = Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT);
+  const cellStyle = { flex: 1, maxWidth: rowWidth / columnCount - ITEM_GAP };
+  return (
+    <List
+      // FlatList cannot change its column count.
+      key={columnCount}
+      data={items}
+      numColumns={columnCount}
+      maxToRenderPerBatch={2}
+      columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
+      ListHeaderComponent={header}
+      renderItem={({ item, index }) => <View style={cellStyle}>{renderTile(item, index)}</View>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: ITEM_GAP, paddingHorizontal: SCREEN_PADDING, paddingTop: 4, paddingBottom: SCREEN_PADDING },
+  row: { gap: ITEM_GAP },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useSetting } from "@/lib/hooks/use-setting";
+import type { Word } from "@/lib/pack/schema";
+
+import { AppText } from "../common/app-text";
+import { GeorgianText } from "../common/georgian-text";
+
+interface WordTextProps {
+  word: Pick<Word, "georgian" | "translit" | "english">;
+  georgianSize: number;
+  /** In a dimmed row only the main text colour keeps enough contrast. */
+  isDimmed?: boolean;
+  variant?: "body" | "caption";
+}
+
+export function WordText({ word, georgianSize, isDimmed, variant = "caption" }: WordTextProps): ReactElement {
+  const [showTranslit] = useSetting("showTranslit");
+  return (
+    <View style={styles.text}>
+      <GeorgianText size={georgianSize}>{word.georgian}</GeorgianText>
+      {showTranslit && (
+        <AppText variant={variant} color={isDimmed ? "text" : "secondaryText"}>
+          {word.translit}
+        </AppText>
+      )}
+      <AppText variant={variant}>{word.english}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexGrow: 1, flexShrink: 1 },
+});
