@@ -10,7 +10,7 @@ const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**", "e2e/**"];
 const APP_FILES = ["index.tsx", "app/**", "lib/**"];
 
 export default defineConfig(
-  globalIgnores(["build", "dist", "test-results", "**/.expo", "**/android", "**/ios", "assets/pictures/index.ts"]),
+  globalIgnores(["build", "**/dist", "test-results", "**/.expo", "**/android", "**/ios", "assets/pictures/index.ts"]),
   js.configs.recommended,
   {
     plugins: { "import-x": importX, "simple-import-sort": importSort },

@@ -20,13 +20,17 @@ export type Environment = z.infer<typeof environmentSchema>;
 
 /** Reads the settings from the process environment, then from `.env`. An empty value counts as unset. */
 export function readEnvironment(): Environment {
-  if (existsSync(".env")) {
-    process.loadEnvFile();
-  }
+  loadEnvironmentFile();
   const variables = Object.entries(process.env).filter(([, value]) => value !== "");
   const result = environmentSchema.safeParse(Object.fromEntries(variables));
   if (!result.success) {
     throw new Error(result.error.issues.map((issue) => `${issue.path.join(".")}: ${issue.message}`).join("\n"));
   }
   return result.data;
+}
+
+export function loadEnvironmentFile(): void {
+  if (existsSync(".env")) {
+    process.loadEnvFile();
+  }
 }

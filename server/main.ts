@@ -1,3 +1,5 @@
+import { setTimeout } from "node:timers";
+
 import closeWithGrace from "close-with-grace";
 
 import { buildServer } from "./build-server";

@@ -4,7 +4,7 @@ import path from "node:path";
 import { type Pack, packSchema } from "@/lib/pack/schema";
 import { getContentLayout } from "@/server/content-layout";
 
-import { ROOT_DIRECTORY } from "../paths";
+import { BUILD_DIRECTORY, ROOT_DIRECTORY, SOURCE_DIRECTORY } from "../paths";
 import { createArchive } from "./archive";
 import { assemblePack } from "./assemble-pack";
 import { buildClips } from "./audio/build-clips";
@@ -28,7 +28,7 @@ export interface BuildOptions {
  * Builds the clips, the archive and the pack if any input or output has changed since the last build.
  * Returns the content directory that holds them.
  */
-export async function buildContent({ sourceDirectory, buildDirectory }: BuildOptions): Promise<string> {
+export async function buildContent({ sourceDirectory = SOURCE_DIRECTORY, buildDirectory = BUILD_DIRECTORY }: Partial<BuildOptions> = {}): Promise<string> {
   const contentDirectory = path.join(buildDirectory, "content");
   const bundleDirectory = path.join(buildDirectory, "pack");
   const stampFile = path.join(buildDirectory, "content-stamp.txt");

@@ -3,7 +3,8 @@ import path from "node:path";
 
 import { Command } from "commander";
 
-import { runCommand } from "../run-command";
+import { runCommand } from "@/server/run-command";
+
 import { buildContent, type BuildOptions } from "./build-content";
 import { addBuildOptions } from "./build-options";
 import { checkContent } from "./check-content";

@@ -4,10 +4,11 @@ import path from "node:path";
 import { SingleBar } from "cli-progress";
 import { Argument, Command } from "commander";
 
+import { runCommand } from "@/server/run-command";
+
 import { assertNoErrors, formatErrors } from "../content/content-error";
 import { readSources } from "../content/sources";
 import { ROOT_DIRECTORY, SOURCE_DIRECTORY } from "../paths";
-import { runCommand } from "../run-command";
 import { buildPictures } from "./build-pictures";
 import { checkCoverage } from "./check-coverage";
 import { checkPictures } from "./check-pictures";

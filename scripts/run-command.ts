@@ -1,7 +1,0 @@
-/** Runs a command's `main` function. A failure prints its message, without a stack trace, and sets exit code 1. */
-export function runCommand(main: () => Promise<unknown>): void {
-  main().catch((error: unknown) => {
-    console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
-  });
-}
