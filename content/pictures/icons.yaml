@@ -13,4 +13,39 @@ topics:
   living: noto-house
   friends: noto-hot-beverage
   family: noto-wrapped-gift
-dictionary: {}
+dictionary:
+  greetings: noto-waving-hand
+  people: noto-people-hugging
+  pronouns: noto-red-question-mark
+  numbers: noto-abacus
+  time: noto-alarm-clock
+  dishes: khachapuri
+  produce: pomegranate
+  drinks: qvevri
+  kitchen: noto-cooking
+  customs: kantsi
+  body: noto-flexed-biceps
+  health: noto-pill
+  safety: noto-police-car-light
+  home: noto-couch-and-lamp
+  washing: noto-soap
+  repairs: noto-hammer-and-wrench
+  clothes: chokha
+  money: lari
+  town: bath-dome
+  directions: noto-compass
+  transport: marshrutka
+  places: georgian-flag
+  nature: noto-snow-capped-mountain
+  animals: noto-ewe
+  leisure: noto-soccer-ball
+  work: noto-briefcase
+  documents: passport
+  technology: noto-mobile-phone
+  feelings: noto-red-heart
+  talking: noto-megaphone
+  motion: noto-footprints
+  handling: noto-wrapped-gift
+  being: noto-seedling
+  qualities: noto-artist-palette
+  linking: noto-link

@@ -13,6 +13,7 @@ phrases:
   - id: calls-03
     en: Please text me.
     ka: მომწერეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     register: polite
   - id: calls-04
     en: Text me.

@@ -30,6 +30,7 @@ phrases:
   - id: customs-07
     en: Open the suitcase, please.
     ka: ჩემოდანი გახსენით, თუ შეიძლება.
+    senses: { თუ: tu-if }
     speaker: them
   - id: customs-08
     en: It's only personal belongings.
@@ -49,6 +50,7 @@ phrases:
   - id: customs-12
     en: Here are the prescription and a doctor's letter.
     ka: აი, რეცეპტი და ექიმის ცნობა.
+    senses: { და: da-and }
   - id: customs-13
     en: I have a translation too.
     ka: თარგმანიც მაქვს.

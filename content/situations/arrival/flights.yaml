@@ -75,6 +75,7 @@ phrases:
   - id: flights-21
     en: Will there be a flight to Mestia today?
     ka: დღეს მესტიაში ფრენა იქნება?
+    senses: { დღეს: dghes }
   - id: flights-22
     en: The flight is cancelled because of the weather.
     ka: რეისი უამინდობის გამო გაუქმდა.

@@ -81,6 +81,7 @@ phrases:
   - id: land-border-23
     en: There is no stamp in my passport.
     ka: პასპორტში ბეჭედი არ მაქვს.
+    senses: { ბეჭედი: bechedi-stamp }
     note: ბეჭედი is both an official stamp and a ring.
   - id: land-border-24
     en: My friend hasn't come through yet.

@@ -67,6 +67,7 @@ phrases:
   - id: luggage-18
     en: Leave us your address and number.
     ka: მისამართი და ნომერი დაგვიტოვეთ.
+    senses: { და: da-and }
     speaker: them
   - id: luggage-19
     en: We'll call you when we find it.
@@ -75,6 +76,7 @@ phrases:
   - id: luggage-20
     en: Please give me a copy of the report.
     ka: განაცხადის ასლი მომეცით, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: luggage-21
     en: Have you found my luggage?
     ka: ჩემი ბარგი იპოვეთ?

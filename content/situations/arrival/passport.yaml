@@ -29,6 +29,7 @@ phrases:
   - id: passport-07
     en: Your passport, please.
     ka: თქვენი პასპორტი, თუ შეიძლება.
+    senses: { თუ: tu-if }
     speaker: them
   - id: passport-08
     en: Look at the camera.

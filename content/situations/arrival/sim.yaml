@@ -23,6 +23,7 @@ phrases:
   - id: sim-05
     en: Which is better, Silknet or Cellfie?
     ka: რომელი ჯობია, სილქნეტი თუ სელფი?
+    senses: { თუ: tu-or }
   - id: sim-06
     en: Do you have eSIMs?
     ka: ელექტრონული სიმ ბარათი გაქვთ?
@@ -72,6 +73,7 @@ phrases:
   - id: sim-19
     en: Please activate it for me.
     ka: გამიაქტიურეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: sim-20
     en: Scan this code.
     ka: ეს კოდი დაასკანერეთ.
@@ -90,6 +92,7 @@ phrases:
   - id: sim-24
     en: Please give me my old card back.
     ka: ძველი ბარათი დამიბრუნეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: sim-25
     en: Is there coverage in the mountains?
     ka: მთაში იჭერს?

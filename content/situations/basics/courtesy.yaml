@@ -11,6 +11,7 @@ phrases:
   - id: courtesy-03
     en: Please.
     ka: თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: Literally "if it is possible". Add it to any order or request.
   - id: courtesy-04
     en: Sorry.
@@ -65,6 +66,7 @@ phrases:
   - id: courtesy-17
     en: Let me through, please.
     ka: გამატარეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: courtesy-18
     en: Sorry to bother you.
     ka: ბოდიში, რომ გაწუხებთ.

@@ -80,6 +80,7 @@ phrases:
   - id: goodbyes-21
     en: Have a nice day.
     ka: კარგ დღეს გისურვებთ.
+    senses: { დღეს: dghe }
     speaker: them
   - id: goodbyes-22
     en: You too.

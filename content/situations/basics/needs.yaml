@@ -96,6 +96,7 @@ phrases:
   - id: needs-22
     en: Yes, we have.
     ka: კი, გვაქვს.
+    senses: { კი: ki-yes }
     speaker: them
   - id: needs-23
     en: We don't have any.

@@ -22,6 +22,7 @@ phrases:
   - id: queues-06
     en: I'll be after you.
     ka: თქვენ შემდეგ ვიქნები.
+    senses: { შემდეგ: shemdeg }
   - id: queues-07
     en: What is this queue for?
     ka: ეს რისი რიგია?

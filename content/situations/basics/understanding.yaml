@@ -16,6 +16,7 @@ phrases:
   - id: understanding-03
     en: More slowly, please.
     ka: უფრო ნელა, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: understanding-04
     en: Pardon?
     ka: ბატონო?
@@ -23,6 +24,7 @@ phrases:
   - id: understanding-05
     en: Say that again, please.
     ka: გაიმეორეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: understanding-06
     en: Do you know Georgian?
     ka: ქართული იცით?
@@ -67,6 +69,7 @@ phrases:
   - id: understanding-17
     en: Write it down for me, please.
     ka: დამიწერეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: understanding-18
     en: Type it into my phone.
     ka: ტელეფონში ჩამიწერეთ.
@@ -76,10 +79,12 @@ phrases:
   - id: understanding-20
     en: Just tell me, yes or no?
     ka: უბრალოდ მითხარით, კი თუ არა?
+    senses: { კი: ki-yes, თუ: tu-or }
     note: Say it with a smile, or it can sound impatient.
   - id: understanding-21
     en: A bit louder, please.
     ka: ცოტა ხმამაღლა, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: understanding-22
     en: What does this mean?
     ka: ეს რას ნიშნავს?

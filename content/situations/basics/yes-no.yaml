@@ -5,6 +5,7 @@ phrases:
   - id: yes-no-01
     en: Yes.
     ka: კი.
+    senses: { კი: ki-yes }
   - id: yes-no-02
     en: No.
     ka: არა.
@@ -53,6 +54,7 @@ phrases:
   - id: yes-no-15
     en: I think so.
     ka: მგონი, კი.
+    senses: { კი: ki-yes }
   - id: yes-no-16
     en: I don't think so.
     ka: არა მგონია.

@@ -12,6 +12,7 @@ phrases:
   - id: access-03
     en: Please help me cross the street.
     ka: ქუჩაზე გადასვლაში დამეხმარეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: access-04
     en: I have a disability.
     ka: შეზღუდული შესაძლებლობა მაქვს.
@@ -43,6 +44,7 @@ phrases:
   - id: access-12
     en: Put the ramp out, please.
     ka: პანდუსი გაშალეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: Bus ramps usually unfold by hand at the middle door, so signal to the driver.
   - id: access-13
     en: Does the wheelchair fold?
@@ -68,6 +70,7 @@ phrases:
   - id: access-19
     en: I'm deaf. Please write it down for me.
     ka: ყრუ ვარ. დამიწერეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: access-20
     en: I'm hard of hearing.
     ka: სმენა დაქვეითებული მაქვს.

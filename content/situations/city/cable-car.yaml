@@ -9,9 +9,11 @@ phrases:
   - id: cable-car-02
     en: Two return tickets, please.
     ka: ორი ორმხრივი ბილეთი, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: cable-car-03
     en: Is the cable car running today?
     ka: საბაგირო დღეს მუშაობს?
+    senses: { დღეს: dghes }
   - id: cable-car-04
     en: Does this go up to Narikala?
     ka: ეს ნარიყალაზე ადის?
@@ -43,6 +45,7 @@ phrases:
   - id: cable-car-12
     en: One way or return?
     ka: ერთი გზა თუ ორი?
+    senses: { თუ: tu-or }
     speaker: them
     note: Literally "one road or two?"
   - id: cable-car-13
@@ -74,6 +77,7 @@ phrases:
   - id: cable-car-21
     en: Wait for the next cabin.
     ka: შემდეგ კაბინას დაელოდეთ.
+    senses: { შემდეგ: shemdegi }
     speaker: them
   - id: cable-car-22
     en: May we ride together?

@@ -67,6 +67,7 @@ phrases:
   - id: city-bus-17
     en: Get off at the next stop.
     ka: შემდეგ გაჩერებაზე ჩადით.
+    senses: { შემდეგ: shemdegi }
     speaker: them
   - id: city-bus-18
     en: Are you getting off?
@@ -82,9 +83,11 @@ phrases:
   - id: city-bus-21
     en: Let me through, please.
     ka: გამატარეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: city-bus-22
     en: Open the back door, please!
     ka: უკანა კარი გააღეთ, თუ შეიძლება!
+    senses: { თუ: tu-if }
   - id: city-bus-23
     en: I've missed my stop.
     ka: ჩემს გაჩერებას გავცდი.

@@ -18,6 +18,7 @@ phrases:
   - id: hear-way-04
     en: Left or right?
     ka: მარცხნივ თუ მარჯვნივ?
+    senses: { თუ: tu-or }
   - id: hear-way-05
     en: Follow this street.
     ka: ამ ქუჩას გაუყევით.
@@ -34,6 +35,7 @@ phrases:
   - id: hear-way-08
     en: Up or down?
     ka: ზემოთ თუ ქვემოთ?
+    senses: { თუ: tu-or }
   - id: hear-way-09
     en: Go up the steps.
     ka: კიბეზე ადით.
@@ -96,9 +98,11 @@ phrases:
   - id: hear-way-23
     en: Point the way for me, please.
     ka: ხელით მაჩვენეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: hear-way-24
     en: This way or that way?
     ka: აქეთ თუ იქით?
+    senses: { თუ: tu-or }
   - id: hear-way-25
     en: Which way do I go after that?
     ka: მერე საით წავიდე?

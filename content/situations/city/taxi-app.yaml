@@ -15,6 +15,7 @@ phrases:
   - id: taxi-app-03
     en: Please don't cancel.
     ka: არ გააუქმოთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: taxi-app-04
     en: Did you order a taxi?
     ka: ტაქსი თქვენ გამოიძახეთ?
@@ -64,6 +65,7 @@ phrases:
   - id: taxi-app-17
     en: It's a white car.
     ka: თეთრი მანქანაა.
+    senses: { თეთრი: tetri-white }
     speaker: them
     note: Other likely colours are შავი (black), ნაცრისფერი (grey) and ლურჯი (blue).
   - id: taxi-app-18
@@ -85,6 +87,7 @@ phrases:
   - id: taxi-app-23
     en: Is it on card or cash?
     ka: ბარათით გაქვთ თუ ნაღდით?
+    senses: { თუ: tu-or }
     speaker: them
   - id: taxi-app-24
     en: I'm paying through the app.
@@ -96,6 +99,7 @@ phrases:
   - id: taxi-app-26
     en: Please cancel it yourself.
     ka: თქვენ გააუქმეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: The app may charge you if you are the one who cancels.
   - id: taxi-app-27
     en: I'm standing by the entrance.

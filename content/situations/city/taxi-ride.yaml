@@ -5,10 +5,12 @@ phrases:
   - id: taxi-ride-01
     en: Drop me here, please.
     ka: აქ გამიჩერეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: Literally "stop for me here". For a group, say გაგვიჩერეთ.
   - id: taxi-ride-02
     en: Slow down, please.
     ka: ნელა იარეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: taxi-ride-03
     en: Wait for me here for five minutes.
     ka: ხუთი წუთი აქ დამელოდეთ.
@@ -26,6 +28,7 @@ phrases:
   - id: taxi-ride-07
     en: Please don't look at your phone.
     ka: ტელეფონს ნუ უყურებთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: taxi-ride-08
     en: Is it all right if I smoke?
     ka: შეიძლება მოვწიო?
@@ -33,12 +36,14 @@ phrases:
   - id: taxi-ride-09
     en: Please don't smoke.
     ka: ნუ მოსწევთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: taxi-ride-10
     en: May I open the window?
     ka: შეიძლება ფანჯარა გავაღო?
   - id: taxi-ride-11
     en: Put the window up, please.
     ka: მინა ასწიეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: A car window is often called მინა or შუშა, both meaning glass.
   - id: taxi-ride-12
     en: Could you turn on the air conditioning?

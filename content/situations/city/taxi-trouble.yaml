@@ -49,6 +49,7 @@ phrases:
   - id: taxi-trouble-12
     en: Give me my change, please.
     ka: ხურდა დამიბრუნეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: taxi-trouble-13
     en: End the trip in the app.
     ka: აპლიკაციაში მგზავრობა დაასრულეთ.
@@ -58,6 +59,7 @@ phrases:
   - id: taxi-trouble-15
     en: Follow the map, please.
     ka: რუკას მიჰყევით, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: taxi-trouble-16
     en: This is the place you marked.
     ka: ეს ადგილი გაქვთ მონიშნული.
@@ -81,6 +83,7 @@ phrases:
   - id: taxi-trouble-22
     en: I was your passenger today.
     ka: დღეს თქვენი მგზავრი ვიყავი.
+    senses: { დღეს: dghes }
   - id: taxi-trouble-23
     en: Have a look on the back seat.
     ka: უკანა სავარძელზე ნახეთ.

@@ -24,6 +24,7 @@ phrases:
   - id: taxi-05
     en: Call me a taxi, please.
     ka: ტაქსი გამომიძახეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: taxi-06
     en: Do you want a taxi?
     ka: ტაქსი ხომ არ გინდათ?
@@ -35,6 +36,7 @@ phrases:
   - id: taxi-08
     en: To Freedom Square, please.
     ka: თავისუფლების მოედანზე, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: taxi-09
     en: Do you know this place?
     ka: ეს ადგილი იცით?
@@ -70,6 +72,7 @@ phrases:
   - id: taxi-18
     en: Is that in total or each?
     ka: სულ თუ თითო კაცზე?
+    senses: { თუ: tu-or }
     note: In counting heads, კაცი means a person of either sex.
   - id: taxi-19
     en: We have two suitcases.
@@ -80,6 +83,7 @@ phrases:
   - id: taxi-21
     en: Open the boot, please.
     ka: საბარგული გააღეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: taxi-22
     en: All right, get in.
     ka: კარგი, დაბრძანდით.

@@ -8,6 +8,7 @@ phrases:
   - id: travel-card-02
     en: Put ten lari on my card, please.
     ka: ათი ლარი ჩამირიცხეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: Hand over the card and the money together as you say it.
   - id: travel-card-03
     en: Can I travel with a bank card?
@@ -29,6 +30,7 @@ phrases:
   - id: travel-card-08
     en: For a week or for a month?
     ka: ერთი კვირის თუ ერთი თვის?
+    senses: { თუ: tu-or }
     speaker: them
   - id: travel-card-09
     en: I'd like a one-day pass.
@@ -85,6 +87,7 @@ phrases:
   - id: travel-card-24
     en: Check it again, please.
     ka: თავიდან შეამოწმეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: travel-card-25
     en: I have to give you a fine.
     ka: ჯარიმა უნდა გამოგიწეროთ.

@@ -5,10 +5,12 @@ phrases:
   - id: birthdays-01
     en: Happy birthday!
     ka: გილოცავ დაბადების დღეს!
+    senses: { დღეს: dghe }
     register: familiar
   - id: birthdays-02
     en: Happy birthday! (to an elder)
     ka: გილოცავთ დაბადების დღეს!
+    senses: { დღეს: dghe }
     register: polite
   - id: birthdays-03
     en: Congratulations!
@@ -26,6 +28,7 @@ phrases:
   - id: birthdays-06
     en: I wish you health and a long life.
     ka: ჯანმრთელობას და დიდხანს სიცოცხლეს გისურვებთ.
+    senses: { და: da-and }
   - id: birthdays-07
     en: May all your dreams come true!
     ka: ყველა ოცნება აგიხდეს!
@@ -68,6 +71,7 @@ phrases:
   - id: birthdays-16
     en: Make a wish and blow out the candles!
     ka: სურვილი ჩაიფიქრე და სანთლები ჩააქრე!
+    senses: { და: da-and }
     register: familiar
   - id: birthdays-17
     en: Here's to the birthday boy or girl!
@@ -80,10 +84,12 @@ phrases:
   - id: birthdays-19
     en: Today is my name day.
     ka: დღეს ჩემი ანგელოზის დღეა.
+    senses: { დღეს: dghes }
     speaker: them
   - id: birthdays-20
     en: Happy name day!
     ka: ანგელოზის დღეს გილოცავ!
+    senses: { დღეს: dghe }
     register: familiar
     note: Literally "angel's day", the feast of the saint whose name the person bears.
   - id: birthdays-21

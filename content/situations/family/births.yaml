@@ -12,6 +12,7 @@ phrases:
   - id: births-03
     en: Is it a boy or a girl?
     ka: ბიჭია თუ გოგო?
+    senses: { თუ: tu-or }
   - id: births-04
     en: We're expecting a baby.
     ka: ბავშვს ველოდებით.
@@ -30,6 +31,7 @@ phrases:
   - id: births-08
     en: How are mother and baby?
     ka: დედა და ბავშვი როგორ არიან?
+    senses: { და: da-and }
   - id: births-09
     en: They're both well.
     ka: ორივე კარგადაა.
@@ -87,6 +89,7 @@ phrases:
   - id: births-24
     en: A cross and candles.
     ka: ჯვარი და სანთლები.
+    senses: { და: da-and }
     speaker: them
   - id: births-25
     en: This is for my godchild.

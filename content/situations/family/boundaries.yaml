@@ -16,6 +16,7 @@ phrases:
   - id: boundaries-03
     en: Please call us before you come.
     ka: მოსვლამდე დაგვირეკეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: boundaries-04
     en: I'm telling you for your own good.
     ka: შენთვისვე გეუბნები.
@@ -44,6 +45,7 @@ phrases:
   - id: boundaries-10
     en: No more sweets today, please.
     ka: დღეს ტკბილეული აღარ მისცეთ, კარგი?
+    senses: { დღეს: dghes }
     note: A closing კარგი, "all right?", turns an order into a request.
   - id: boundaries-11
     en: The child hasn't eaten a thing!
@@ -62,6 +64,7 @@ phrases:
   - id: boundaries-15
     en: Please ask me first.
     ka: ჯერ მე მკითხეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: boundaries-16
     en: When are you going to have a baby?
     ka: ბავშვის გაჩენას როდის აპირებთ?
@@ -72,12 +75,14 @@ phrases:
   - id: boundaries-18
     en: We need a rest today.
     ka: დღეს დასვენება გვჭირდება.
+    senses: { დღეს: dghes }
   - id: boundaries-19
     en: We'd like a little time on our own.
     ka: ცოტა ხანს მარტო ყოფნა გვინდა.
   - id: boundaries-20
     en: Please knock before you come in.
     ka: შემოსვლამდე დააკაკუნეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: boundaries-21
     en: I'll tidy our room myself.
     ka: ჩვენს ოთახს თვითონ დავალაგებ.
@@ -94,6 +99,7 @@ phrases:
   - id: boundaries-25
     en: We'll drop in on you on Sunday.
     ka: კვირას ჩვენ გამოგივლით.
+    senses: { კვირას: kvira-sunday }
   - id: boundaries-26
     en: Please don't give the child chocolate.
     ka: ბავშვს შოკოლადს ნუ მისცემთ.

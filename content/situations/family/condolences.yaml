@@ -36,6 +36,7 @@ phrases:
   - id: condolences-09
     en: What day is the funeral?
     ka: დაკრძალვა რა დღეს არის?
+    senses: { დღეს: dghe }
   - id: condolences-10
     en: The funeral procession leaves at three.
     ka: გამოსვენება სამ საათზეა.
@@ -65,6 +66,7 @@ phrases:
   - id: condolences-18
     en: If you need anything, you can count on me.
     ka: თუ რამე დაგჭირდებათ, ჩემი იმედი გქონდეთ.
+    senses: { თუ: tu-if }
   - id: condolences-19
     en: I'll look after the children.
     ka: ბავშვებს მე მივხედავ.

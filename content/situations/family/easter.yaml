@@ -17,6 +17,7 @@ phrases:
   - id: easter-03
     en: When is Easter this year?
     ka: წელს აღდგომა როდის არის?
+    senses: { წელს: tseli-year }
   - id: easter-04
     en: Are you keeping the fast?
     ka: მარხვას ინახავ?
@@ -41,6 +42,7 @@ phrases:
   - id: easter-09
     en: With madder root and onion skins.
     ka: ენდროთი და ხახვის ფურცლებით.
+    senses: { და: da-and }
     speaker: them
   - id: easter-10
     en: Are you going to the all-night service?
@@ -75,14 +77,17 @@ phrases:
   - id: easter-18
     en: What feast day is it today?
     ka: დღეს რა დღესასწაულია?
+    senses: { დღეს: dghes }
   - id: easter-19
     en: It's St George's Day today.
     ka: დღეს გიორგობაა.
+    senses: { დღეს: dghes }
     speaker: them
     note: It is kept twice, on 6 May and 23 November. Congratulate every Giorgi you know.
   - id: easter-20
     en: How do you celebrate this day?
     ka: ამ დღეს როგორ აღნიშნავთ?
+    senses: { დღეს: dghe }
   - id: easter-21
     en: St Mary's Day is at the end of August.
     ka: მარიამობა აგვისტოს ბოლოსაა.

@@ -5,6 +5,7 @@ phrases:
   - id: new-year-01
     en: Happy New Year!
     ka: გილოცავთ ახალ წელს!
+    senses: { წელს: tseli-year }
   - id: new-year-02
     en: The same to you, and many more!
     ka: თქვენც გილოცავთ, მრავალს დაესწარით!
@@ -15,12 +16,15 @@ phrases:
   - id: new-year-04
     en: Happy New Year, when it comes!
     ka: დამდეგ ახალ წელს გილოცავთ!
+    senses: { წელს: tseli-year }
   - id: new-year-05
     en: I wish you a peaceful year.
     ka: მშვიდობიან წელს გისურვებთ.
+    senses: { წელს: tseli-year }
   - id: new-year-06
     en: Where are you seeing in the New Year?
     ka: ახალ წელს სად ხვდები?
+    senses: { წელს: tseli-year }
     speaker: them
     register: familiar
   - id: new-year-07
@@ -59,6 +63,7 @@ phrases:
   - id: new-year-16
     en: Who is your first-footer this year?
     ka: წელს თქვენი მეკვლე ვინ არის?
+    senses: { წელს: tseli-year }
     note: The მეკვლე is the first person through the door and brings the year's luck, so ask before you call round.
   - id: new-year-17
     en: You'll be our first-footer.
@@ -78,6 +83,7 @@ phrases:
   - id: new-year-20
     en: Today is Bedoba, the day of luck.
     ka: დღეს ბედობაა.
+    senses: { დღეს: dghes }
     speaker: them
     note: The way you spend 2 January is said to set the pattern for the year.
   - id: new-year-21
@@ -93,3 +99,4 @@ phrases:
   - id: new-year-24
     en: Happy Old New Year!
     ka: ძველით ახალ წელს გილოცავთ!
+    senses: { წელს: tseli-year }

@@ -20,6 +20,7 @@ phrases:
   - id: relatives-04
     en: Grandmother and grandfather
     ka: ბებია და ბაბუა
+    senses: { და: da-and }
     note: In eastern Georgia a grandfather is often პაპა.
   - id: relatives-05
     en: Mother-in-law (husband's mother)
@@ -65,16 +66,19 @@ phrases:
   - id: relatives-18
     en: Uncle and his wife
     ka: ბიძა და ბიცოლა
+    senses: { და: da-and }
   - id: relatives-19
     en: Who is that in this photo?
     ka: ამ სურათზე ვინ არის?
   - id: relatives-20
     en: That's a close relative of ours.
     ka: ჩვენი ახლო ნათესავია.
+    senses: { ახლო: akhlo-close }
     speaker: them
   - id: relatives-21
     en: On your mother's side or your father's?
     ka: დედის მხრიდან თუ მამის?
+    senses: { თუ: tu-or }
   - id: relatives-22
     en: On my father's side.
     ka: მამის მხრიდან.

@@ -32,6 +32,7 @@ phrases:
   - id: village-08
     en: We grow maize and beans.
     ka: სიმინდი და ლობიო მოგვყავს.
+    senses: { და: da-and }
     speaker: them
   - id: village-09
     en: Shall I water the vegetables?
@@ -83,6 +84,7 @@ phrases:
   - id: village-22
     en: I've packed you some cheese and eggs.
     ka: ყველი და კვერცხი ჩაგილაგეთ.
+    senses: { და: da-and }
     speaker: them
   - id: village-23
     en: Take it back to town, it's all our own.

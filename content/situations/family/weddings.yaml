@@ -56,6 +56,7 @@ phrases:
   - id: weddings-15
     en: After the church we're going to the restaurant.
     ka: ჯვრისწერის შემდეგ რესტორანში მივდივართ.
+    senses: { შემდეგ: shemdeg }
     speaker: them
   - id: weddings-16
     en: Who is the best man?
@@ -68,6 +69,7 @@ phrases:
   - id: weddings-18
     en: Are you on the bride's side or the groom's?
     ka: პატარძლის მხრიდან ხართ თუ სიძის?
+    senses: { თუ: tu-or }
     speaker: them
   - id: weddings-19
     en: I'm a friend of the bride.

@@ -5,6 +5,7 @@ phrases:
   - id: bakery-01
     en: One khachapuri, please.
     ka: ერთი ხაჭაპური, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: bakery-02
     en: Two shoti loaves, please.
     ka: ორი შოთი მომეცით.
@@ -37,6 +38,7 @@ phrases:
   - id: bakery-10
     en: Imeruli or Megruli?
     ka: იმერული თუ მეგრული?
+    senses: { თუ: tu-or }
     speaker: them
     note: Both are round with cheese inside; Megruli has more melted on top.
   - id: bakery-11
@@ -48,10 +50,12 @@ phrases:
   - id: bakery-13
     en: Six slices or eight?
     ka: ექვსნაჭრიანი თუ რვანაჭრიანი?
+    senses: { თუ: tu-or }
     speaker: them
   - id: bakery-14
     en: A small Acharuli, please.
     ka: პატარა აჭარული, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: The boat-shaped one. Stir the egg and butter into the cheese, then dip the crust in it.
   - id: bakery-15
     en: Do you have puff-pastry khachapuri?
@@ -63,6 +67,7 @@ phrases:
   - id: bakery-17
     en: With ham or plain?
     ka: ლორით თუ ჩვეულებრივი?
+    senses: { თუ: tu-or }
     speaker: them
   - id: bakery-18
     en: Do you have kubdari?
@@ -88,6 +93,7 @@ phrases:
   - id: bakery-24
     en: Cut it into four, please.
     ka: ოთხად დამიჭერით, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: bakery-25
     en: Wrap it in paper, please.
     ka: ქაღალდში გამიხვიეთ.

@@ -5,12 +5,14 @@ phrases:
   - id: bar-01
     en: One draught beer, please.
     ka: ერთი ჩამოსასხმელი ლუდი, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: bar-02
     en: What cocktails do you have?
     ka: რა კოქტეილები გაქვთ?
   - id: bar-03
     en: Another round, please.
     ka: გაგვიმეორეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: Literally, repeat it for us. Point at the glasses as you say it.
   - id: bar-04
     en: Is there an entry charge?
@@ -62,6 +64,7 @@ phrases:
   - id: bar-17
     en: Light or dark?
     ka: ღია თუ მუქი?
+    senses: { თუ: tu-or }
     speaker: them
   - id: bar-18
     en: One gin and tonic.
@@ -75,6 +78,7 @@ phrases:
   - id: bar-21
     en: Shall I pay now or at the end?
     ka: ახლა გადავიხადო თუ ბოლოს?
+    senses: { თუ: tu-or }
   - id: bar-22
     en: Will you have another?
     ka: კიდევ ერთს დალევ?
@@ -82,6 +86,7 @@ phrases:
   - id: bar-23
     en: If I go out, will you let me back in?
     ka: თუ გავალ, ისევ შემომიშვებთ?
+    senses: { თუ: tu-if }
   - id: bar-24
     en: What time does the bar close?
     ka: ბარი რომელ საათზე იკეტება?

@@ -5,6 +5,7 @@ phrases:
   - id: bill-01
     en: The bill, please.
     ka: ანგარიში, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: ჩეკი is the receipt that you get after paying.
   - id: bill-02
     en: Is service included?
@@ -29,6 +30,7 @@ phrases:
   - id: bill-08
     en: Pack up the leftovers for us, please.
     ka: რაც დარჩა, გაგვატანეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: გაგვატანეთ means send it along with us.
   - id: bill-09
     en: Do you have a takeaway box?
@@ -61,6 +63,7 @@ phrases:
   - id: bill-17
     en: Are you paying together or separately?
     ka: ერთად გადაიხდით თუ ცალ-ცალკე?
+    senses: { თუ: tu-or }
     speaker: them
   - id: bill-18
     en: We'll pay together.

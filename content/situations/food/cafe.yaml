@@ -5,12 +5,15 @@ phrases:
   - id: cafe-01
     en: One coffee, please.
     ka: ერთი ყავა, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: cafe-02
     en: Black tea with lemon, please.
     ka: შავი ჩაი ლიმონით, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: cafe-03
     en: No sugar, please.
     ka: უშაქროდ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: cafe-04
     en: What kind of coffee would you like?
     ka: როგორი ყავა გნებავთ?
@@ -42,6 +45,7 @@ phrases:
   - id: cafe-12
     en: Large or small?
     ka: დიდი თუ პატარა?
+    senses: { თუ: tu-or }
     speaker: them
   - id: cafe-13
     en: Do you have green tea?
@@ -69,6 +73,7 @@ phrases:
   - id: cafe-20
     en: Chocolate or vanilla?
     ka: შოკოლადის თუ ვანილის?
+    senses: { თუ: tu-or }
     speaker: them
   - id: cafe-21
     en: May I work here on my laptop?

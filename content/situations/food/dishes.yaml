@@ -26,6 +26,7 @@ phrases:
   - id: dishes-07
     en: Aubergine with walnuts, please.
     ka: ნიგვზიანი ბადრიჯანი, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: dishes-08
     en: What is pkhali?
     ka: ფხალი რა არის?
@@ -50,9 +51,11 @@ phrases:
   - id: dishes-14
     en: Bring us cornbread and sulguni too.
     ka: მჭადი და სულგუნიც მოგვიტანეთ.
+    senses: { და: da-and }
   - id: dishes-15
     en: Is the kharcho a soup or the Megrelian kind?
     ka: ხარჩო წვნიანია თუ მეგრული?
+    senses: { თუ: tu-or }
     note: One is a beef and rice soup, the other meat in a thick walnut sauce. The soup may have walnuts too.
   - id: dishes-16
     en: What goes into chakapuli?
@@ -60,6 +63,7 @@ phrases:
   - id: dishes-17
     en: Lamb, tarragon and sour plums.
     ka: ბატკნის ხორცი, ტარხუნა და ტყემალი.
+    senses: { და: da-and }
     speaker: them
   - id: dishes-18
     en: What kind of dish is shkmeruli?
@@ -79,6 +83,7 @@ phrases:
   - id: dishes-22
     en: Green tkemali, please.
     ka: მწვანე ტყემალი, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: Sour plum sauce. The green is sharper than the red, წითელი.
   - id: dishes-23
     en: Could I have a little ajika?

@@ -5,6 +5,7 @@ phrases:
   - id: khinkali-01
     en: Ten khinkali, please.
     ka: ათი ხინკალი, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: The word stays singular however many you order.
   - id: khinkali-02
     en: What kinds of khinkali do you have?
@@ -19,10 +20,12 @@ phrases:
   - id: khinkali-05
     en: Meat, cheese, mushroom and potato.
     ka: ხორცის, ყველის, სოკოსი და კარტოფილის.
+    senses: { და: da-and }
     speaker: them
   - id: khinkali-06
     en: Kalakuri or mtiuluri?
     ka: ქალაქური თუ მთიულური?
+    senses: { თუ: tu-or }
     speaker: them
     note: City style or mountain style. Both are filled with meat.
   - id: khinkali-07
@@ -35,6 +38,7 @@ phrases:
   - id: khinkali-09
     en: Five kalakuri and five mtiuluri.
     ka: ხუთი ქალაქური და ხუთი მთიულური.
+    senses: { და: da-and }
   - id: khinkali-10
     en: Do you have lamb khinkali?
     ka: ცხვრის ხორცის ხინკალი გაქვთ?
@@ -60,6 +64,7 @@ phrases:
   - id: khinkali-17
     en: Black pepper, please.
     ka: შავი პილპილი, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: Pepper is the usual seasoning; meat khinkali are not eaten with sauce.
   - id: khinkali-18
     en: How do you eat khinkali?
@@ -71,6 +76,7 @@ phrases:
   - id: khinkali-20
     en: Take a bite and drink the broth.
     ka: მოკბიჩეთ და წვენი მოსვით.
+    senses: { და: da-and }
     speaker: them
   - id: khinkali-21
     en: Do you eat the knot too?

@@ -33,6 +33,7 @@ phrases:
   - id: meal-problems-08
     en: Cancel that dish, please.
     ka: ის კერძი გააუქმეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: meal-problems-09
     en: What did you order?
     ka: რა შეუკვეთეთ?
@@ -74,6 +75,7 @@ phrases:
   - id: meal-problems-19
     en: Cook it a little more, please.
     ka: ცოტა კიდევ შეწვით, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: For fried or grilled food. For boiled food the verb is მოხარშეთ.
   - id: meal-problems-20
     en: This is burnt.
@@ -100,9 +102,11 @@ phrases:
   - id: meal-problems-27
     en: Wipe the table, please.
     ka: მაგიდა გადაწმინდეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: meal-problems-28
     en: Call the manager, please.
     ka: მენეჯერს დაუძახეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: დაუძახეთ is to call someone over; დაურეკეთ is to phone them.
   - id: meal-problems-29
     en: We won't charge you for this.

@@ -13,6 +13,7 @@ phrases:
   - id: nut-allergy-03
     en: Even a tiny amount could kill me.
     ka: სულ ცოტამაც კი შეიძლება მომკლას.
+    senses: { კი: ki-even }
   - id: nut-allergy-04
     en: I can't have walnuts in any form.
     ka: ჩემთვის კაკალი არანაირი სახით არ შეიძლება.
@@ -31,6 +32,7 @@ phrases:
   - id: nut-allergy-08
     en: I'm allergic to pistachios and cashews.
     ka: ფისტაზე და კეშიუზე ალერგია მაქვს.
+    senses: { და: da-and }
     note: Labels may also spell them ფსტა and ქეშიუ.
   - id: nut-allergy-09
     en: My child is allergic to walnuts.
@@ -74,9 +76,11 @@ phrases:
   - id: nut-allergy-20
     en: Please use a clean knife, board and dishes.
     ka: სუფთა დანა, დაფა და ჭურჭელი გამოიყენეთ.
+    senses: { და: da-and }
   - id: nut-allergy-21
     en: We use the same utensils for everything.
     ka: ყველაფრისთვის ერთსა და იმავე ჭურჭელს ვიყენებთ.
+    senses: { და: da-and }
     speaker: them
   - id: nut-allergy-22
     en: I can't guarantee it.

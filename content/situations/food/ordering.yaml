@@ -9,12 +9,14 @@ phrases:
   - id: ordering-01
     en: The menu, please.
     ka: მენიუ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: ordering-02
     en: What do you recommend?
     ka: რას მირჩევთ?
   - id: ordering-03
     en: One portion of this, please.
     ka: ეს ერთი პორცია, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: Say it while pointing at the menu.
   - id: ordering-04
     en: Do you have a menu in English?
@@ -52,27 +54,33 @@ phrases:
   - id: ordering-14
     en: We don't have that today.
     ka: ეს დღეს არ გვაქვს.
+    senses: { დღეს: dghes }
     speaker: them
   - id: ordering-15
     en: Please bring us some bread.
     ka: პური მოგვიტანეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: ordering-bring-us
     note: Bread and sauces are usually ordered and charged separately.
   - id: ordering-16
     en: Please bring us some cheese.
     ka: ყველი მოგვიტანეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: ordering-bring-us
   - id: ordering-17
     en: Please bring us a salad.
     ka: სალათა მოგვიტანეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: ordering-bring-us
   - id: ordering-18
     en: Please bring us some pickles.
     ka: მწნილი მოგვიტანეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: ordering-bring-us
   - id: ordering-19
     en: Please bring us some potatoes.
     ka: კარტოფილი მოგვიტანეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: ordering-bring-us
   - id: ordering-20
     en: What would you like to drink?
@@ -94,6 +102,7 @@ phrases:
   - id: ordering-25
     en: Eating in or taking away?
     ka: აქ მიირთმევთ თუ წაიღებთ?
+    senses: { თუ: tu-or }
     speaker: them
   - id: ordering-26
     en: I'll eat here.

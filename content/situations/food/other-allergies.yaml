@@ -59,6 +59,7 @@ phrases:
   - id: other-allergies-14
     en: I can't eat wheat, barley or rye for health reasons.
     ka: ჯანმრთელობის გამო ხორბალს, ქერს და ჭვავს ვერ ვჭამ.
+    senses: { და: da-and }
   - id: other-allergies-15
     en: Is there wheat flour in this?
     ka: ამაში ხორბლის ფქვილი არის?
@@ -95,6 +96,7 @@ phrases:
   - id: other-allergies-24
     en: Even a little is life-threatening.
     ka: ცოტაც კი სიცოცხლისთვის საშიშია.
+    senses: { კი: ki-even }
   - id: other-allergies-25
     en: Do you fry everything in the same oil?
     ka: ყველაფერს ერთ ზეთში წვავთ?
@@ -104,6 +106,7 @@ phrases:
   - id: other-allergies-27
     en: Show me the label, please.
     ka: ეტიკეტი მაჩვენეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: other-allergies-28
     en: I'll warn the cook.
     ka: მზარეულს გავაფრთხილებ.

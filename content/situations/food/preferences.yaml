@@ -35,6 +35,7 @@ phrases:
   - id: preferences-09
     en: It's pork and beef together.
     ka: ღორის და საქონლის ხორცია ერთად.
+    senses: { და: da-and }
     speaker: them
   - id: preferences-10
     en: Can you make it with beef only?
@@ -56,6 +57,7 @@ phrases:
   - id: preferences-15
     en: It's cooked with white wine.
     ka: თეთრი ღვინით მზადდება.
+    senses: { თეთრი: tetri-white }
     speaker: them
   - id: preferences-16
     en: I don't eat meat and dairy together.
@@ -67,6 +69,7 @@ phrases:
   - id: preferences-18
     en: Don't make it spicy, please.
     ka: ცხარე არ იყოს, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: You will also hear მწარე, literally bitter, for spicy.
   - id: preferences-19
     en: It's a little spicy.
@@ -86,27 +89,33 @@ phrases:
   - id: preferences-23
     en: Without coriander, please.
     ka: ქინძის გარეშე, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: preferences-without
   - id: preferences-24
     en: Without onion, please.
     ka: ხახვის გარეშე, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: preferences-without
   - id: preferences-25
     en: Without garlic, please.
     ka: ნივრის გარეშე, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: preferences-without
     note: Garlic on its own is ნიორი. Do not confuse ნივრის with ნიგვზის, which is walnut.
   - id: preferences-26
     en: Without chilli, please.
     ka: წიწაკის გარეშე, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: preferences-without
   - id: preferences-27
     en: Without herbs, please.
     ka: მწვანილის გარეშე, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: preferences-without
   - id: preferences-28
     en: With less salt, please.
     ka: ნაკლები მარილით, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: preferences-29
     en: I'd like the sauce on the side.
     ka: სოუსი ცალკე მინდა.

@@ -9,9 +9,11 @@ phrases:
   - id: soft-drinks-01
     en: Still water, please.
     ka: უგაზო წყალი, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: soft-drinks-02
     en: One bottle of Borjomi.
     ka: ერთი ბოთლი ბორჯომი.
+    senses: { ბორჯომი: borjomi-water }
     note: A salty, sparkling mineral water. ნაბეღლავი is a milder one.
   - id: soft-drinks-03
     en: Is the tap water drinkable?
@@ -19,6 +21,7 @@ phrases:
   - id: soft-drinks-04
     en: Yes, it's fine to drink.
     ka: კი, თავისუფლად შეგიძლიათ დალიოთ.
+    senses: { კი: ki-yes }
     speaker: them
   - id: soft-drinks-05
     en: Bring me a glass of tap water, please.
@@ -26,6 +29,7 @@ phrases:
   - id: soft-drinks-06
     en: Sparkling or still?
     ka: გაზიანი თუ უგაზო?
+    senses: { თუ: tu-or }
     speaker: them
   - id: soft-drinks-07
     en: What mineral water do you have?
@@ -37,6 +41,7 @@ phrases:
   - id: soft-drinks-09
     en: Two lemonades, please.
     ka: ორი ლიმონათი, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: soft-drinks-10
     en: Which lemonade would you like?
     ka: რომელი ლიმონათი გნებავთ?
@@ -73,16 +78,19 @@ phrases:
   - id: soft-drinks-18
     en: Chocolate and cream, please.
     ka: შოკოლადის და ნაღების, თუ შეიძლება.
+    senses: { და: da-and, თუ: tu-if }
   - id: soft-drinks-19
     en: Is it very sweet?
     ka: ძალიან ტკბილია?
   - id: soft-drinks-20
     en: A jug of compote, please.
     ka: ერთი დოქი კომპოტი, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: A drink made by boiling fruit with sugar, not a dessert.
   - id: soft-drinks-21
     en: We have sour cherry and quince.
     ka: ალუბლის და კომშის გვაქვს.
+    senses: { და: da-and }
     speaker: them
   - id: soft-drinks-22
     en: I'd like an orange juice.
@@ -93,6 +101,7 @@ phrases:
   - id: soft-drinks-24
     en: Chilled or at room temperature?
     ka: ცივი თუ ოთახის ტემპერატურის?
+    senses: { თუ: tu-or }
     speaker: them
   - id: soft-drinks-25
     en: One from the fridge, please.
@@ -100,6 +109,7 @@ phrases:
   - id: soft-drinks-26
     en: With ice, please.
     ka: ყინულით, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: soft-drinks-27
     en: I don't want ice.
     ka: ყინული არ მინდა.
@@ -109,3 +119,4 @@ phrases:
   - id: soft-drinks-29
     en: Open the bottle for me, please.
     ka: ბოთლი გამიხსენით, თუ შეიძლება.
+    senses: { თუ: tu-if }

@@ -26,6 +26,7 @@ phrases:
   - id: table-07
     en: A table for four, please.
     ka: ოთხკაციანი მაგიდა, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: Literally a four-man table, but it counts anyone.
   - id: table-08
     en: Do you have a reservation?
@@ -44,6 +45,7 @@ phrases:
   - id: table-12
     en: Would you prefer inside or outside?
     ka: შიგნით გირჩევნიათ თუ გარეთ?
+    senses: { თუ: tu-or }
     speaker: them
   - id: table-13
     en: Can we sit outside?
@@ -65,6 +67,7 @@ phrases:
   - id: table-18
     en: Seat us away from the smoke, please.
     ka: კვამლისგან მოშორებით დაგვსვით, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: table-19
     en: Will there be live music?
     ka: ცოცხალი მუსიკა იქნება?

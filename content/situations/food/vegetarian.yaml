@@ -33,6 +33,7 @@ phrases:
   - id: vegetarian-09
     en: I do eat cheese and eggs.
     ka: ყველს და კვერცხს ვჭამ.
+    senses: { და: da-and }
   - id: vegetarian-10
     en: I don't eat dairy products.
     ka: რძის პროდუქტებს არ ვჭამ.
@@ -67,6 +68,7 @@ phrases:
   - id: vegetarian-19
     en: Is it fried in oil or butter?
     ka: ზეთშია შემწვარი თუ კარაქში?
+    senses: { თუ: tu-or }
   - id: vegetarian-20
     en: Is the dough free of dairy and eggs?
     ka: ცომი სამარხვოა?
@@ -77,6 +79,7 @@ phrases:
   - id: vegetarian-22
     en: Don't add sour cream or mayonnaise.
     ka: არაჟანი და მაიონეზი არ დაუმატოთ.
+    senses: { და: da-and }
   - id: vegetarian-23
     en: It's only vegetables.
     ka: მხოლოდ ბოსტნეულია.

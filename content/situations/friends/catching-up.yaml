@@ -43,6 +43,7 @@ phrases:
   - id: catching-up-10
     en: I got back last week.
     ka: წინა კვირას დავბრუნდი.
+    senses: { კვირას: kvira-week }
   - id: catching-up-11
     en: What's happening with you?
     ka: შენკენ რა ხდება?

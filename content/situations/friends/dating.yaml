@@ -66,6 +66,7 @@ phrases:
   - id: dating-15
     en: Yes, I want to as well.
     ka: კი, მეც მინდა.
+    senses: { კი: ki-yes }
   - id: dating-16
     en: Let's not rush.
     ka: ნუ ვიჩქარებთ.

@@ -23,6 +23,7 @@ phrases:
   - id: feelings-05
     en: I'm in a good mood today.
     ka: დღეს კარგ ხასიათზე ვარ.
+    senses: { დღეს: dghes }
   - id: feelings-06
     en: That's made me so glad!
     ka: როგორ გამიხარდა!

@@ -117,3 +117,4 @@ phrases:
   - id: jobs-29
     en: I graduate this year.
     ka: წელს ვამთავრებ.
+    senses: { წელს: tseli-year }

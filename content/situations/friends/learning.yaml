@@ -16,6 +16,7 @@ phrases:
   - id: learning-04
     en: Correct me if I make a mistake.
     ka: თუ შემეშლება, გამისწორე.
+    senses: { თუ: tu-if }
     register: familiar
   - id: learning-05
     en: You speak so well!
@@ -57,6 +58,7 @@ phrases:
   - id: learning-15
     en: Repeat after me.
     ka: ჩემ შემდეგ გაიმეორე.
+    senses: { შემდეგ: shemdeg }
     speaker: them
     register: familiar
   - id: learning-16

@@ -44,6 +44,7 @@ phrases:
   - id: my-family-10
     en: A girl and a boy.
     ka: გოგო და ბიჭი.
+    senses: { და: da-and }
   - id: my-family-11
     en: How old are they?
     ka: რამდენი წლის არიან?
@@ -65,6 +66,7 @@ phrases:
   - id: my-family-16
     en: I have a younger sister.
     ka: უმცროსი და მყავს.
+    senses: { და: da-sister }
   - id: my-family-17
     en: I'm an only child.
     ka: დედისერთა ვარ.

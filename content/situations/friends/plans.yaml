@@ -32,6 +32,7 @@ phrases:
   - id: plans-07
     en: Shall we go to the park?
     ka: პარკში ხომ არ წავიდეთ?
+    senses: { პარკში: parki-park }
     pattern: plans-shall-we-go
   - id: plans-08
     en: Shall we go to the theatre?
@@ -103,6 +104,7 @@ phrases:
   - id: plans-25
     en: I can't manage today.
     ka: დღეს ვერ ვახერხებ.
+    senses: { დღეს: dghes }
   - id: plans-26
     en: Let's put it off to another day.
     ka: სხვა დღისთვის გადავდოთ.
@@ -115,4 +117,5 @@ phrases:
   - id: plans-28
     en: Let me know if anything changes.
     ka: თუ რამე შეიცვლება, გამაგებინე.
+    senses: { თუ: tu-if }
     register: familiar

@@ -33,6 +33,7 @@ phrases:
   - id: texting-07
     en: I'll ring you so you can save my number.
     ka: დაგირეკავ და ნომერი შეინახე.
+    senses: { და: da-and }
     speaker: them
     register: familiar
   - id: texting-08

@@ -74,6 +74,7 @@ phrases:
   - id: collapse-20
     en: Yes, but with difficulty.
     ka: კი, მაგრამ უჭირს.
+    senses: { კი: ki-yes }
   - id: collapse-21
     en: When did it start?
     ka: როდის დაეწყო?

@@ -52,6 +52,7 @@ phrases:
   - id: crash-15
     en: Write down your name and number for me.
     ka: თქვენი სახელი და ნომერი დამიწერეთ.
+    senses: { და: da-and }
   - id: crash-16
     en: I'll photograph the number plate.
     ka: მანქანის ნომერს სურათს გადავუღებ.

@@ -52,6 +52,7 @@ phrases:
   - id: dentist-14
     en: Give me an anaesthetic, please.
     ka: ანესთეზია გამიკეთეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: dentist-15
     en: Stop, it still hurts!
     ka: გაჩერდით, ისევ მტკივა!

@@ -21,9 +21,11 @@ phrases:
   - id: doctor-06
     en: Is the paediatrician in today?
     ka: პედიატრი დღეს არის?
+    senses: { დღეს: dghes }
   - id: doctor-07
     en: Can you see me today?
     ka: დღეს მიმიღებთ?
+    senses: { დღეს: dghes }
   - id: doctor-08
     en: Can a doctor make a home visit?
     ka: სახლში ექიმის გამოძახება შეიძლება?
@@ -45,6 +47,7 @@ phrases:
   - id: doctor-13
     en: Undress to the waist.
     ka: წელს ზემოთ გაიხადეთ.
+    senses: { წელს: tseli-waist }
     speaker: them
   - id: doctor-14
     en: Lie down here.
@@ -86,6 +89,7 @@ phrases:
   - id: doctor-24
     en: Write down the diagnosis for me, please.
     ka: დიაგნოზი დამიწერეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: doctor-25
     en: Is it safe for me to fly?
     ka: ჩემთვის ფრენა შეიძლება?

@@ -26,6 +26,7 @@ phrases:
   - id: history-06
     en: My blood sugar has dropped, give me something sweet.
     ka: შაქარი დამივარდა, რამე ტკბილი მომეცით.
+    senses: { ტკბილი: tkbili }
   - id: history-07
     en: I have asthma.
     ka: ასთმა მაქვს.
@@ -47,6 +48,7 @@ phrases:
   - id: history-13
     en: I have depression and am being treated for it.
     ka: დეპრესია მაქვს და ვმკურნალობ.
+    senses: { და: da-and }
   - id: history-14
     en: I get panic attacks.
     ka: პანიკური შეტევები მაქვს ხოლმე.

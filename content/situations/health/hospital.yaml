@@ -22,6 +22,7 @@ phrases:
   - id: hospital-06
     en: Please call my insurer.
     ka: ჩემს სადაზღვევოში დარეკეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: hospital-07
     en: We need a guarantee letter.
     ka: საგარანტიო წერილი გვჭირდება.
@@ -65,6 +66,7 @@ phrases:
   - id: hospital-18
     en: Don't eat or drink anything.
     ka: არაფერი ჭამოთ და არაფერი დალიოთ.
+    senses: { და: da-and }
     speaker: them
   - id: hospital-19
     en: Call the nurse.
@@ -93,3 +95,4 @@ phrases:
   - id: hospital-26
     en: Give me an itemised bill, please.
     ka: დეტალური ანგარიში მომეცით, თუ შეიძლება.
+    senses: { თუ: tu-if }

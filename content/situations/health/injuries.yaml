@@ -29,6 +29,7 @@ phrases:
   - id: injuries-07
     en: I fell and hit my head.
     ka: დავეცი და თავი დავარტყი.
+    senses: { და: da-and }
   - id: injuries-08
     en: I can't move my arm.
     ka: ხელს ვერ ვამოძრავებ.

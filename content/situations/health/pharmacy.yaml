@@ -90,6 +90,7 @@ phrases:
   - id: pharmacy-23
     en: Take it after food.
     ka: ჭამის შემდეგ დალიეთ.
+    senses: { შემდეგ: shemdeg }
     speaker: them
     note: Georgians "drink" any medicine that is swallowed, tablets included.
   - id: pharmacy-24

@@ -62,6 +62,7 @@ phrases:
   - id: police-16
     en: Where and when did it happen?
     ka: სად და როდის მოხდა?
+    senses: { და: da-and }
     speaker: them
   - id: police-17
     en: An hour ago, in the street.
@@ -119,4 +120,5 @@ phrases:
   - id: police-32
     en: We'll call you if we find it.
     ka: თუ ვიპოვით, დაგირეკავთ.
+    senses: { თუ: tu-if }
     speaker: them

@@ -52,6 +52,7 @@ phrases:
   - id: pregnancy-15
     en: Condoms, please.
     ka: პრეზერვატივები, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: pregnancy-16
     en: Do you use contraception?
     ka: კონტრაცეფციას იყენებთ?
@@ -76,6 +77,7 @@ phrases:
   - id: pregnancy-22
     en: I'm pregnant and I'm bleeding.
     ka: ორსულად ვარ და სისხლდენა მაქვს.
+    senses: { და: da-and }
   - id: pregnancy-23
     en: I can't feel the baby moving.
     ka: ბავშვის მოძრაობას ვერ ვგრძნობ.

@@ -44,6 +44,7 @@ phrases:
   - id: rescue-13
     en: Go and phone the rescue service.
     ka: წადით და მაშველებს დაურეკეთ.
+    senses: { და: da-and }
   - id: rescue-14
     en: Give them these coordinates.
     ka: ეს კოორდინატები გადაეცით.
@@ -76,6 +77,7 @@ phrases:
   - id: rescue-22
     en: My phone is about to die.
     ka: ტელეფონი მალე დამიჯდება.
+    senses: { დამიჯდება: damijda }
     note: Literally, the phone will soon "sit down".
   - id: rescue-23
     en: Stay where you are.

@@ -39,6 +39,7 @@ phrases:
   - id: symptoms-09
     en: My lower back hurts.
     ka: წელი მტკივა.
+    senses: { წელი: tseli-waist }
     pattern: symptoms-hurts
   - id: symptoms-10
     en: My knee hurts.

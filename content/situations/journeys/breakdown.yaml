@@ -98,6 +98,7 @@ phrases:
   - id: breakdown-26
     en: Can you fix it today?
     ka: დღეს შეაკეთებთ?
+    senses: { დღეს: dghes }
   - id: breakdown-27
     en: The part has to come from Tbilisi.
     ka: ნაწილი თბილისიდან უნდა ჩამოვიტანოთ.

@@ -29,6 +29,7 @@ phrases:
   - id: car-hire-08
     en: Is it automatic or manual?
     ka: ავტომატიკაა თუ მექანიკა?
+    senses: { თუ: tu-or }
   - id: car-hire-09
     en: Is it left-hand drive?
     ka: საჭე მარცხნივ აქვს?

@@ -19,6 +19,7 @@ phrases:
   - id: checkpoints-05
     en: Licence and registration, please.
     ka: მართვის მოწმობა და ტექპასპორტი, თუ შეიძლება.
+    senses: { და: da-and, თუ: tu-if }
     speaker: them
   - id: checkpoints-06
     en: It's a hire car.

@@ -36,6 +36,7 @@ phrases:
   - id: destinations-09
     en: Borjomi
     ka: ბორჯომი
+    senses: { ბორჯომი: borjomi }
   - id: destinations-10
     en: Bakuriani
     ka: ბაკურიანი

@@ -9,6 +9,7 @@ phrases:
   - id: driver-01
     en: Is that per person or for the whole car?
     ka: ერთ კაცზე თუ მთელ მანქანაზე?
+    senses: { თუ: tu-or }
   - id: driver-02
     en: We need a driver for the whole day.
     ka: მძღოლი მთელი დღით გვჭირდება.
@@ -33,6 +34,7 @@ phrases:
   - id: driver-08
     en: Shall we go together and split the cost?
     ka: ერთად წავიდეთ და ხარჯი გავიყოთ?
+    senses: { და: da-and }
   - id: driver-09
     en: We need a Delica to Ushguli.
     ka: უშგულამდე დელიკა გვჭირდება.

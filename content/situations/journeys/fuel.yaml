@@ -5,6 +5,7 @@ phrases:
   - id: fuel-01
     en: Fill it up, please.
     ka: გაავსეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: fuel-02
     en: Where is the nearest petrol station?
     ka: უახლოესი ბენზინგასამართი სადგური სად არის?
@@ -18,6 +19,7 @@ phrases:
   - id: fuel-05
     en: Premium, please.
     ka: პრემიუმი, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: Petrol goes by name. რეგულარი is usually 92 octane, პრემიუმი 95 and სუპერი 98.
   - id: fuel-06
     en: Twenty litres of regular.

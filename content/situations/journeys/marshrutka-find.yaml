@@ -22,6 +22,7 @@ phrases:
   - id: marshrutka-find-05
     en: Does it leave from Didube or Ortachala?
     ka: დიდუბიდან გადის თუ ორთაჭალიდან?
+    senses: { თუ: tu-or }
   - id: marshrutka-find-06
     en: The Kakheti ones leave from Navtlughi.
     ka: კახეთის მარშრუტკები ნავთლუღიდან გადის.
@@ -54,6 +55,7 @@ phrases:
   - id: marshrutka-find-13
     en: It's that white one over there.
     ka: აი, ის თეთრი.
+    senses: { თეთრი: tetri-white }
     speaker: them
   - id: marshrutka-find-14
     en: I want the marshrutka, not a taxi.
@@ -84,6 +86,7 @@ phrases:
   - id: marshrutka-find-21
     en: Keep a seat for me, please.
     ka: ადგილი შემინახეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: A jacket or bag left on a seat shows that it is taken.
   - id: marshrutka-find-22
     en: May I sit in the front?
@@ -91,6 +94,7 @@ phrases:
   - id: marshrutka-find-23
     en: Do I pay now or later?
     ka: ახლა გადავიხადო თუ მერე?
+    senses: { თუ: tu-or }
   - id: marshrutka-find-24
     en: Buy a ticket at the ticket office.
     ka: ბილეთი სალაროში აიღეთ.

@@ -23,6 +23,7 @@ phrases:
   - id: marshrutka-ride-06
     en: Pass this to the driver, please.
     ka: მძღოლს გადააწოდეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: Fares and change are passed from hand to hand.
   - id: marshrutka-ride-07
     en: Where are you getting off?
@@ -69,9 +70,11 @@ phrases:
   - id: marshrutka-ride-19
     en: Has anyone got a plastic bag?
     ka: პარკი ხომ არავის გაქვთ?
+    senses: { პარკი: parki-bag }
   - id: marshrutka-ride-20
     en: Take the bends slowly, please.
     ka: მოსახვევებში ნელა იარეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: marshrutka-ride-21
     en: Is there far to go?
     ka: კიდევ ბევრი დარჩა?
@@ -89,3 +92,4 @@ phrases:
   - id: marshrutka-ride-25
     en: Open the boot for me, please.
     ka: საბარგული გამიღეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }

@@ -69,6 +69,7 @@ phrases:
   - id: roads-20
     en: Is it dangerous after rain?
     ka: წვიმის შემდეგ საშიშია?
+    senses: { შემდეგ: shemdeg }
   - id: roads-21
     en: Careful, there are falling rocks.
     ka: ფრთხილად, ქვები ცვივა.

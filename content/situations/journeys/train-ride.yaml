@@ -23,6 +23,7 @@ phrases:
   - id: train-ride-06
     en: Ticket and passport, please.
     ka: ბილეთი და პასპორტი, თუ შეიძლება.
+    senses: { და: da-and, თუ: tu-if }
     speaker: them
   - id: train-ride-07
     en: My ticket is on my phone.
@@ -76,6 +77,7 @@ phrases:
   - id: train-ride-22
     en: Wake me at Zugdidi, please.
     ka: ზუგდიდში გამაღვიძეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: train-ride-23
     en: The next station is Ureki.
     ka: შემდეგი სადგურია ურეკი.

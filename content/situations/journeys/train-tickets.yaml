@@ -5,6 +5,7 @@ phrases:
   - id: train-tickets-01
     en: One ticket to Batumi, please.
     ka: ერთი ბილეთი ბათუმამდე, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: train-tickets-02
     en: When does the Zugdidi train leave?
     ka: ზუგდიდის მატარებელი როდის გადის?
@@ -41,6 +42,7 @@ phrases:
   - id: train-tickets-12
     en: Second class, please.
     ka: მეორე კლასი, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: train-tickets-13
     en: There's only first class left.
     ka: მხოლოდ პირველი კლასი დარჩა.

@@ -20,6 +20,7 @@ phrases:
   - id: bank-05
     en: In lari and euros.
     ka: ლარში და ევროში.
+    senses: { და: da-and }
   - id: bank-06
     en: Do you have a Georgian phone number?
     ka: ქართული ნომერი გაქვთ?

@@ -69,6 +69,7 @@ phrases:
   - id: children-18
     en: Don't touch!
     ka: ხელი არ ახლო!
+    senses: { ახლო: akhlo-touch }
     register: familiar
   - id: children-19
     en: Hold my hand.
@@ -101,6 +102,7 @@ phrases:
   - id: children-27
     en: If she cries, ring me.
     ka: თუ იტირებს, დამირეკეთ.
+    senses: { თუ: tu-if }
   - id: children-28
     en: Take the dummy with you.
     ka: საწოვარა თან წაიღეთ.

@@ -15,6 +15,7 @@ phrases:
   - id: courier-03
     en: Please come up.
     ka: ამობრძანდით, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: courier-04
     en: It's the Wolt courier.
     ka: ვოლტის კურიერი ვარ.

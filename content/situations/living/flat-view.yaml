@@ -28,6 +28,7 @@ phrases:
   - id: flat-view-06
     en: Are you the owner or an agent?
     ka: მეპატრონე ხართ თუ აგენტი?
+    senses: { თუ: tu-or }
     note: An agent is also called მაკლერი.
   - id: flat-view-07
     en: Who pays the agent?

@@ -33,6 +33,7 @@ phrases:
   - id: hair-gym-09
     en: Clippers or scissors?
     ka: მანქანით თუ მაკრატლით?
+    senses: { თუ: tu-or }
     speaker: them
     note: At the barber's, მანქანა means the clippers, not a car.
   - id: hair-gym-10

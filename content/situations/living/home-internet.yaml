@@ -67,6 +67,7 @@ phrases:
   - id: home-internet-19
     en: Turn the router off and on again.
     ka: როუტერი გამორთეთ და ისევ ჩართეთ.
+    senses: { და: da-and }
     speaker: them
   - id: home-internet-20
     en: I've already restarted it.

@@ -23,6 +23,7 @@ phrases:
   - id: home-repairs-05
     en: Can you come today?
     ka: დღეს შეგიძლიათ მოსვლა?
+    senses: { დღეს: dghes }
   - id: home-repairs-06
     en: Send me a photo.
     ka: ფოტო გამომიგზავნეთ.
@@ -54,6 +55,7 @@ phrases:
   - id: home-repairs-14
     en: Please check the wiring.
     ka: გაყვანილობა შეამოწმეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: home-repairs-15
     en: I'm locked out. The key is inside.
     ka: კარი ჩამეკეტა. გასაღები შიგნით დამრჩა.
@@ -67,6 +69,7 @@ phrases:
   - id: home-repairs-18
     en: I'll have a look and tell you.
     ka: ვნახავ და გეტყვით.
+    senses: { და: da-and }
     speaker: them
   - id: home-repairs-19
     en: Are materials included in the price?

@@ -9,6 +9,7 @@ phrases:
   - id: kindergarten-02
     en: My child can't come today.
     ka: ბავშვი დღეს ვერ მოვა.
+    senses: { დღეს: dghes }
   - id: kindergarten-03
     en: What time shall I collect my child?
     ka: ბავშვს რომელ საათზე მოვაკითხო?
@@ -49,15 +50,18 @@ phrases:
   - id: kindergarten-14
     en: His grandmother will collect him today.
     ka: დღეს ბებია წაიყვანს.
+    senses: { დღეს: dghes }
   - id: kindergarten-15
     en: Don't let her leave with anyone else.
     ka: სხვას არავის გაატანოთ.
   - id: kindergarten-16
     en: How was he today?
     ka: დღეს როგორ იყო?
+    senses: { დღეს: dghes }
   - id: kindergarten-17
     en: She ate well and had a sleep.
     ka: კარგად ჭამა და დაიძინა.
+    senses: { და: da-and }
     speaker: them
   - id: kindergarten-18
     en: He cried a little, then calmed down.

@@ -14,6 +14,7 @@ phrases:
   - id: lease-04
     en: Shall I pay in lari or dollars?
     ka: ლარში გადავიხადო თუ დოლარში?
+    senses: { თუ: tu-or }
   - id: lease-05
     en: In lari, at that day's rate.
     ka: ლარში, იმ დღის კურსით.
@@ -21,6 +22,7 @@ phrases:
   - id: lease-06
     en: The first and last month in advance.
     ka: პირველი და ბოლო თვე წინასწარ.
+    senses: { და: da-and }
     speaker: them
     note: The last month's rent often takes the place of a deposit. Ask which one you are paying.
   - id: lease-07

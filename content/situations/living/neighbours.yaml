@@ -21,6 +21,7 @@ phrases:
   - id: neighbours-06
     en: Did you buy it or are you renting?
     ka: იყიდეთ თუ ქირით ხართ?
+    senses: { თუ: tu-or }
     speaker: them
   - id: neighbours-07
     en: We're renting.
@@ -81,6 +82,7 @@ phrases:
   - id: neighbours-23
     en: Come down and have a look.
     ka: ჩამობრძანდით და ნახეთ.
+    senses: { და: da-and }
   - id: neighbours-24
     en: Come round for a coffee.
     ka: ყავაზე შემოგვიარეთ.
@@ -88,4 +90,5 @@ phrases:
   - id: neighbours-25
     en: If you need anything, tell me.
     ka: თუ რამე დაგჭირდებათ, მითხარით.
+    senses: { თუ: tu-if }
     speaker: them

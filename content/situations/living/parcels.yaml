@@ -71,6 +71,7 @@ phrases:
   - id: parcels-20
     en: Books and clothes.
     ka: წიგნები და ტანსაცმელი.
+    senses: { და: da-and }
   - id: parcels-21
     en: Can I send wine?
     ka: ღვინის გაგზავნა შეიძლება?

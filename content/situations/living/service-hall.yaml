@@ -75,6 +75,7 @@ phrases:
   - id: service-hall-20
     en: Check the details and sign.
     ka: მონაცემები გადაამოწმეთ და ხელი მოაწერეთ.
+    senses: { და: da-and }
     speaker: them
   - id: service-hall-21
     en: How much is the express service?

@@ -49,6 +49,7 @@ phrases:
   - id: vet-14
     en: I need flea and tick treatment.
     ka: რწყილისა და ტკიპის წამალი მჭირდება.
+    senses: { და: da-and }
   - id: vet-15
     en: Do you have worming medicine?
     ka: ჭიის წამალი გაქვთ?

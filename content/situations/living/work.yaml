@@ -54,6 +54,7 @@ phrases:
   - id: work-15
     en: I'll send you the invoice today.
     ka: ინვოისს დღეს გამოგიგზავნით.
+    senses: { დღეს: dghes }
   - id: work-16
     en: When can you start?
     ka: როდის შეგიძლიათ დაწყება?

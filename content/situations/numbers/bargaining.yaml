@@ -74,6 +74,7 @@ phrases:
   - id: bargaining-20
     en: I'll look around and come back.
     ka: გავივლი და დავბრუნდები.
+    senses: { და: da-and }
   - id: bargaining-21
     en: All right, take it.
     ka: კარგი, წაიღეთ.

@@ -49,6 +49,7 @@ phrases:
   - id: clock-11
     en: In the morning or in the evening?
     ka: დილით თუ საღამოს?
+    senses: { თუ: tu-or }
   - id: clock-12
     en: At nine in the morning.
     ka: დილის ცხრა საათზე.

@@ -78,6 +78,7 @@ phrases:
   - id: count-small-24
     en: Eight or nine?
     ka: რვა თუ ცხრა?
+    senses: { თუ: tu-or }
   - id: count-small-25
     en: Show me on your fingers.
     ka: თითებით მაჩვენეთ.

@@ -5,6 +5,7 @@ phrases:
   - id: dates-01
     en: What's the date today?
     ka: დღეს რა რიცხვია?
+    senses: { დღეს: dghes }
     note: Literally "what number is it today?"
   - id: dates-02
     en: On what date?
@@ -81,17 +82,21 @@ phrases:
   - id: dates-25
     en: This year
     ka: წელს
+    senses: { წელს: tseli-year }
   - id: dates-26
     en: Last year
     ka: შარშან
   - id: dates-27
     en: Next year
     ka: მომავალ წელს
+    senses: { წელს: tseli-year }
     note: You will also hear გაისად.
   - id: dates-28
     en: In which year?
     ka: რომელ წელს?
+    senses: { წელს: tseli-year }
   - id: dates-29
     en: In 2020.
     ka: ორი ათას ოც წელს.
+    senses: { წელს: tseli-year }
     note: Say a year as one whole number, never in two halves as in English.

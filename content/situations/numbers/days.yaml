@@ -9,6 +9,7 @@ phrases:
   - id: days-01
     en: Today
     ka: დღეს
+    senses: { დღეს: dghes }
   - id: days-02
     en: Tomorrow
     ka: ხვალ
@@ -37,6 +38,7 @@ phrases:
   - id: days-10
     en: Sunday
     ka: კვირა
+    senses: { კვირა: kvira-sunday }
     note: The same word means "week".
   - id: days-11
     en: The day after tomorrow
@@ -76,9 +78,11 @@ phrases:
   - id: days-22
     en: What day is it today?
     ka: დღეს რა დღეა?
+    senses: { დღეს: dghes }
   - id: days-23
     en: It's Friday today.
     ka: დღეს პარასკევია.
+    senses: { დღეს: dghes }
     speaker: them
   - id: days-24
     en: Which day is better for you?

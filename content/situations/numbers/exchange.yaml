@@ -58,6 +58,7 @@ phrases:
   - id: exchange-16
     en: Your passport, please.
     ka: პასპორტი, თუ შეიძლება.
+    senses: { თუ: tu-if }
     speaker: them
   - id: exchange-17
     en: This note is damaged.
@@ -69,6 +70,7 @@ phrases:
   - id: exchange-19
     en: In small notes, please.
     ka: წვრილი კუპიურებით, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: Small notes are "thin", წვრილი, and large ones "thick", მსხვილი.
   - id: exchange-20
     en: This one's torn. Could you swap it?

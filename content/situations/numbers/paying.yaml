@@ -11,6 +11,7 @@ phrases:
   - id: paying-03
     en: A receipt, please.
     ka: ჩეკი, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: ჩეკი is the till receipt. A restaurant bill is ანგარიში.
   - id: paying-04
     en: Where do I pay?
@@ -21,6 +22,7 @@ phrases:
   - id: paying-06
     en: Cash or card?
     ka: ნაღდით თუ ბარათით?
+    senses: { თუ: tu-or }
     speaker: them
     note: You may also hear ქეშით, from the English "cash".
   - id: paying-07

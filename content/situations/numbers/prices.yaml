@@ -21,6 +21,7 @@ phrases:
   - id: prices-04
     en: And this one?
     ka: და ეს?
+    senses: { და: da-and }
   - id: prices-05
     en: It costs five lari.
     ka: ხუთი ლარი ღირს.
@@ -28,15 +29,18 @@ phrases:
   - id: prices-06
     en: Eighty tetri.
     ka: ოთხმოცი თეთრი.
+    senses: { თეთრი: tetri-coin }
     speaker: them
     note: თეთრი is also the word for white.
   - id: prices-07
     en: Two lari fifty.
     ka: ორი ლარი და ორმოცდაათი თეთრი.
+    senses: { და: da-and, თეთრი: tetri-coin }
     speaker: them
   - id: prices-08
     en: Three twenty.
     ka: სამი და ოცი.
+    senses: { და: da-and }
     speaker: them
     note: Three lari and twenty tetri, not twenty-three, which is ოცდასამი.
   - id: prices-09
@@ -45,12 +49,14 @@ phrases:
   - id: prices-10
     en: Lari or tetri?
     ka: ლარი თუ თეთრი?
+    senses: { თუ: tu-or, თეთრი: tetri-coin }
   - id: prices-11
     en: Is the price in lari?
     ka: ფასი ლარშია?
   - id: prices-12
     en: Each or in total?
     ka: თითო თუ სულ?
+    senses: { თუ: tu-or }
   - id: prices-13
     en: They're four lari each.
     ka: ცალი ოთხი ლარია.

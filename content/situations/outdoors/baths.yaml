@@ -80,6 +80,7 @@ phrases:
   - id: baths-21
     en: More gently, please.
     ka: უფრო ნაზად, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: baths-22
     en: I don't want a massage.
     ka: მასაჟი არ მინდა.
@@ -96,20 +97,25 @@ phrases:
   - id: baths-26
     en: Could you bring me a towel, please?
     ka: პირსახოცი მომიტანეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: baths-bring-me
   - id: baths-27
     en: Could you bring me some soap, please?
     ka: საპონი მომიტანეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: baths-bring-me
   - id: baths-28
     en: Could you bring me some slippers, please?
     ka: ჩუსტები მომიტანეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: baths-bring-me
   - id: baths-29
     en: Could you bring me some shampoo, please?
     ka: შამპუნი მომიტანეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: baths-bring-me
   - id: baths-30
     en: Could you bring me a bathrobe, please?
     ka: ხალათი მომიტანეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: baths-bring-me

@@ -18,9 +18,11 @@ phrases:
   - id: beach-05
     en: Is the beach sand or pebbles?
     ka: სანაპიროზე ქვიშაა თუ ქვები?
+    senses: { თუ: tu-or }
   - id: beach-06
     en: Two sunbeds and an umbrella, please.
     ka: ორი შეზლონგი და ქოლგა, თუ შეიძლება.
+    senses: { და: da-and, თუ: tu-if }
   - id: beach-07
     en: Do you want it for the whole day?
     ka: მთელი დღით გინდათ?
@@ -44,6 +46,7 @@ phrases:
   - id: beach-13
     en: Are the waves big today?
     ka: დღეს დიდი ტალღებია?
+    senses: { დღეს: dghes }
   - id: beach-14
     en: The sea is rough. Don't go in.
     ka: ზღვა ღელავს, არ შეხვიდეთ.

@@ -37,6 +37,7 @@ phrases:
   - id: churches-10
     en: Three candles, please.
     ka: სამი სანთელი, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: churches-11
     en: Where should I light the candle?
     ka: სანთელი სად დავანთო?
@@ -58,6 +59,7 @@ phrases:
   - id: churches-16
     en: The liturgy is on Sunday at nine.
     ka: წირვა კვირას ცხრა საათზეა.
+    senses: { კვირას: kvira-sunday }
     speaker: them
   - id: churches-17
     en: May I attend the evening service?

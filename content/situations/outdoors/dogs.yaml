@@ -5,12 +5,14 @@ phrases:
   - id: dogs-01
     en: Hold your dog, please!
     ka: ძაღლი დაიჭირეთ, თუ შეიძლება!
+    senses: { თუ: tu-if }
   - id: dogs-02
     en: Does it bite?
     ka: იკბინება?
   - id: dogs-03
     en: Walk us past the flock, please.
     ka: ფარის გვერდით გაგვატარეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: ფარა is a flock of sheep. A herd of cattle is ნახირი.
   - id: dogs-04
     en: Hey, shepherd!

@@ -90,6 +90,7 @@ phrases:
   - id: hike-plan-24
     en: If we don't come back, call the rescuers.
     ka: თუ არ დავბრუნდით, მაშველებს დაურეკეთ.
+    senses: { თუ: tu-if }
   - id: hike-plan-25
     en: Will we need a rope?
     ka: თოკი დაგვჭირდება?

@@ -19,6 +19,7 @@ phrases:
   - id: museums-04
     en: Two adults and one child.
     ka: ორი დიდი და ერთი ბავშვი.
+    senses: { და: da-and }
     note: დიდი, literally "big", is the everyday word for a grown-up.
   - id: museums-05
     en: Is there a student discount?

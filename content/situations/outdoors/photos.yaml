@@ -16,6 +16,7 @@ phrases:
   - id: photos-04
     en: Take a photo of me, please.
     ka: სურათი გადამიღეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: photos-05
     en: Shall I take one of you?
     ka: გინდათ, გადაგიღოთ?
@@ -30,6 +31,7 @@ phrases:
   - id: photos-08
     en: Get the mountains in too, please.
     ka: მთებიც გამოჩნდეს, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: photos-09
     en: Stand closer together.
     ka: უფრო ახლოს დადექით.

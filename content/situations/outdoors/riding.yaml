@@ -78,10 +78,12 @@ phrases:
   - id: riding-22
     en: It's windy, we can't fly today.
     ka: ქარია, დღეს ვერ ვიფრენთ.
+    senses: { დღეს: dghes }
     speaker: them
   - id: riding-23
     en: Check my straps, please.
     ka: ღვედები შემიმოწმეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: riding-24
     en: Run, don't stop!
     ka: ირბინეთ, არ გაჩერდეთ!
@@ -89,6 +91,7 @@ phrases:
   - id: riding-25
     en: No stunts, please.
     ka: ტრიუკების გარეშე, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: riding-26
     en: I feel sick, let's land.
     ka: გული მერევა, დავეშვათ.

@@ -36,10 +36,12 @@ phrases:
   - id: shows-09
     en: Would you like the stalls or the circle?
     ka: პარტერში გნებავთ თუ იარუსზე?
+    senses: { თუ: tu-or }
     speaker: them
   - id: shows-10
     en: Two seats together, please.
     ka: ორი ადგილი გვერდიგვერდ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: shows-11
     en: Can you see the stage well from here?
     ka: აქედან სცენა კარგად ჩანს?
@@ -75,6 +77,7 @@ phrases:
   - id: shows-20
     en: Who's playing today?
     ka: დღეს ვინ თამაშობს?
+    senses: { დღეს: dghes }
   - id: shows-21
     en: Which way is this section?
     ka: ეს სექტორი საით არის?

@@ -35,9 +35,11 @@ phrases:
   - id: skiing-10
     en: I need poles and goggles too.
     ka: ჯოხები და სათვალეც მჭირდება.
+    senses: { და: da-and }
   - id: skiing-11
     en: Adjust the bindings for me, please.
     ka: სამაგრები გამისწორეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: skiing-12
     en: Bring them back before five.
     ka: ხუთ საათამდე დააბრუნეთ.

@@ -43,6 +43,7 @@ phrases:
   - id: trail-11
     en: Do we go up or down?
     ka: ზემოთ წავიდეთ თუ ქვემოთ?
+    senses: { თუ: tu-or }
   - id: trail-12
     en: How much further is it to the pass?
     ka: უღელტეხილამდე რამდენი დარჩა?

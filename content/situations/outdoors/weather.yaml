@@ -12,6 +12,7 @@ phrases:
   - id: weather-02
     en: Will it rain today?
     ka: დღეს იწვიმებს?
+    senses: { დღეს: dghes }
   - id: weather-03
     en: Will it clear up?
     ka: გამოიდარებს?
@@ -49,6 +50,7 @@ phrases:
   - id: weather-12
     en: It's cloudy today.
     ka: დღეს მოღრუბლულია.
+    senses: { დღეს: dghes }
   - id: weather-13
     en: It's pouring.
     ka: კოკისპირულად წვიმს.
@@ -59,6 +61,7 @@ phrases:
   - id: weather-15
     en: There's thunder and lightning.
     ka: ქუხს და ელავს.
+    senses: { და: da-and }
   - id: weather-16
     en: It's hailing.
     ka: სეტყვა მოდის.
@@ -78,6 +81,7 @@ phrases:
   - id: weather-21
     en: It's very cold today.
     ka: დღეს ძალიან ცივა.
+    senses: { დღეს: dghes }
     note: ცივა describes the weather. "I'm cold" is მცივა.
   - id: weather-22
     en: It's so hot!

@@ -12,6 +12,7 @@ phrases:
   - id: books-02
     en: Print this for me, please.
     ka: ეს ამომიბეჭდეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: books-03
     en: I need a photocopy of my passport.
     ka: პასპორტის ქსეროასლი მჭირდება.
@@ -80,6 +81,7 @@ phrases:
   - id: books-21
     en: Colour or black and white?
     ka: ფერადი თუ შავ-თეთრი?
+    senses: { თუ: tu-or }
     speaker: them
   - id: books-22
     en: How many copies shall I print?

@@ -15,6 +15,7 @@ phrases:
   - id: cheese-meat-04
     en: Would you like sulguni or Imeretian?
     ka: სულგუნი გნებავთ თუ იმერული?
+    senses: { თუ: tu-or }
     speaker: them
   - id: cheese-meat-05
     en: Which is best for khachapuri?
@@ -25,6 +26,7 @@ phrases:
   - id: cheese-meat-07
     en: Is it cow's or sheep's cheese?
     ka: ძროხის ყველია თუ ცხვრის?
+    senses: { თუ: tu-or }
   - id: cheese-meat-08
     en: This is Tushetian guda cheese.
     ka: ეს თუშური გუდის ყველია.
@@ -57,6 +59,7 @@ phrases:
   - id: cheese-meat-16
     en: On the bone or boneless?
     ka: ძვლიანი თუ რბილი?
+    senses: { თუ: tu-or }
     speaker: them
     note: Boneless meat is called რბილი, literally "soft".
   - id: cheese-meat-17

@@ -25,6 +25,7 @@ phrases:
   - id: clothes-06
     en: Is this men's or women's?
     ka: ეს კაცისაა თუ ქალის?
+    senses: { თუ: tu-or }
   - id: clothes-07
     en: What size do you wear?
     ka: რა ზომას იცვამთ?

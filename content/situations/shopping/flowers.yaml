@@ -34,6 +34,7 @@ phrases:
   - id: flowers-09
     en: Should it be an odd or an even number?
     ka: კენტი უნდა იყოს თუ ლუწი?
+    senses: { თუ: tu-or }
   - id: flowers-10
     en: For a present it should be odd.
     ka: საჩუქრად კენტი უნდა იყოს.
@@ -44,6 +45,7 @@ phrases:
   - id: flowers-12
     en: How many days will they last?
     ka: რამდენ დღეს გაძლებს?
+    senses: { დღეს: dghe }
   - id: flowers-13
     en: Add one more, please.
     ka: კიდევ ერთი დაუმატეთ.
@@ -67,6 +69,7 @@ phrases:
   - id: flowers-19
     en: Chocolate or fruit?
     ka: შოკოლადის თუ ხილის?
+    senses: { თუ: tu-or }
     speaker: them
   - id: flowers-20
     en: What shall we write on the cake?

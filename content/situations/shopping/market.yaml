@@ -53,6 +53,7 @@ phrases:
   - id: market-14
     en: It was picked this morning.
     ka: დღეს დილითაა დაკრეფილი.
+    senses: { დღეს: dghes }
     speaker: them
   - id: market-15
     en: Have you got any cherries?
@@ -73,9 +74,11 @@ phrases:
   - id: market-20
     en: I'd like parsley and dill too.
     ka: ოხრახუში და კამაც მინდა.
+    senses: { და: da-and }
   - id: market-21
     en: Is this basil or tarragon?
     ka: ეს რეჰანია თუ ტარხუნა?
+    senses: { თუ: tu-or }
     note: Georgian basil is usually purple.
   - id: market-22
     en: Would you like any herbs?
@@ -88,6 +91,7 @@ phrases:
   - id: market-24
     en: Put it all in one bag.
     ka: ყველაფერი ერთ პარკში ჩამიწყვეთ.
+    senses: { პარკში: parki-bag }
     note: პარკი means both a carrier bag and a park.
   - id: market-25
     en: I'd like two kilos of potatoes.

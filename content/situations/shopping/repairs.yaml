@@ -36,6 +36,7 @@ phrases:
   - id: repairs-10
     en: What will the repair cost?
     ka: შეკეთება რა დამიჯდება?
+    senses: { დამიჯდება: dajdeba }
   - id: repairs-11
     en: I have to order the part.
     ka: ნაწილი უნდა გამოვიწერო.
@@ -87,6 +88,7 @@ phrases:
   - id: repairs-25
     en: Leave it and come for it tomorrow.
     ka: დატოვეთ და ხვალ მოაკითხეთ.
+    senses: { და: da-and }
     speaker: them
   - id: repairs-26
     en: I've come to collect my phone.

@@ -11,6 +11,7 @@ phrases:
   - id: returns-03
     en: I'd like a refund, please.
     ka: თანხა დამიბრუნეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: თანხა, "the sum", sounds more courteous in a shop than ფული, "money".
   - id: returns-04
     en: I bought it here yesterday.
@@ -80,6 +81,7 @@ phrases:
   - id: returns-23
     en: Please call the manager over.
     ka: მენეჯერს დაუძახეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: returns-24
     en: The money will go back on your card.
     ka: თანხა ბარათზე დაგიბრუნდებათ.

@@ -11,6 +11,7 @@ phrases:
   - id: souvenirs-03
     en: Wrap it well for me, please.
     ka: კარგად შემიფუთეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: souvenirs-04
     en: How do I get to the Dry Bridge?
     ka: მშრალ ხიდთან როგორ მივიდე?
@@ -31,6 +32,7 @@ phrases:
   - id: souvenirs-09
     en: Is this ring silver?
     ka: ეს ბეჭედი ვერცხლისაა?
+    senses: { ბეჭედი: bechedi-ring }
   - id: souvenirs-10
     en: It's silver. Here's the hallmark.
     ka: ვერცხლია, აი, სინჯი.
@@ -70,6 +72,7 @@ phrases:
   - id: souvenirs-20
     en: Is it an original or a copy?
     ka: ორიგინალია თუ ასლი?
+    senses: { თუ: tu-or }
   - id: souvenirs-21
     en: Does it need a permit to go abroad?
     ka: საზღვარგარეთ გატანას ნებართვა სჭირდება?

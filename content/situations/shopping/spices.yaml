@@ -29,6 +29,7 @@ phrases:
   - id: spices-08
     en: It goes well with meat and beans.
     ka: ხორცს და ლობიოს უხდება.
+    senses: { და: da-and }
     speaker: them
   - id: spices-09
     en: Is this real saffron?
@@ -44,6 +45,7 @@ phrases:
   - id: spices-12
     en: Do you want it ground or whole?
     ka: დაფქული გინდათ თუ მთელი?
+    senses: { თუ: tu-or }
     speaker: them
   - id: spices-13
     en: How much shall I put in for you?
@@ -55,9 +57,11 @@ phrases:
   - id: spices-15
     en: Write the name on it, please.
     ka: სახელი დააწერეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: spices-16
     en: Would you like walnut or hazelnut?
     ka: ნიგვზის გნებავთ თუ თხილის?
+    senses: { თუ: tu-or }
     speaker: them
   - id: spices-17
     en: Do you have softer churchkhela?
@@ -72,6 +76,7 @@ phrases:
   - id: spices-20
     en: Is this tklapi sour or sweet?
     ka: ეს ტყლაპი მჟავეა თუ ტკბილი?
+    senses: { თუ: tu-or, ტკბილი: tkbili }
     note: Tklapi is fruit leather. The sour plum kind goes in soups and the sweet kind is a snack.
   - id: spices-21
     en: Weigh me some dried figs, please.
@@ -89,4 +94,5 @@ phrases:
   - id: spices-25
     en: Keep it somewhere cool and dry.
     ka: გრილ და მშრალ ადგილას შეინახეთ.
+    senses: { და: da-and }
     speaker: them

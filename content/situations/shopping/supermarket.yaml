@@ -9,6 +9,7 @@ phrases:
   - id: supermarket-01
     en: One bag, please.
     ka: ერთი პარკი, თუ შეიძლება.
+    senses: { პარკი: parki-bag, თუ: tu-if }
     note: A carrier bag is პარკი; ჩანთა is a handbag or rucksack.
   - id: supermarket-02
     en: Where do I weigh this?
@@ -68,6 +69,7 @@ phrases:
   - id: supermarket-17
     en: Is this sour cream or yoghurt?
     ka: ეს არაჟანია თუ იოგურტი?
+    senses: { თუ: tu-or }
   - id: supermarket-18
     en: Do you have frozen khinkali?
     ka: გაყინული ხინკალი გაქვთ?
@@ -77,6 +79,7 @@ phrases:
   - id: supermarket-20
     en: Weigh this for me, please.
     ka: ეს ამიწონეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: supermarket-21
     en: They'll weigh it for you at the till.
     ka: სალაროსთან აგიწონიან.
@@ -102,10 +105,12 @@ phrases:
   - id: supermarket-27
     en: Would you like a bag?
     ka: პარკი გნებავთ?
+    senses: { პარკი: parki-bag }
     speaker: them
   - id: supermarket-28
     en: Large or small?
     ka: დიდი თუ პატარა?
+    senses: { თუ: tu-or }
     speaker: them
   - id: supermarket-29
     en: Do you have our loyalty card?

@@ -32,6 +32,7 @@ phrases:
   - id: toiletries-08
     en: I'd like a toothbrush and toothpaste.
     ka: კბილის ჯაგრისი და პასტა მინდა.
+    senses: { და: da-and }
   - id: toiletries-09
     en: Which brand would you like?
     ka: რომელი ფირმის გნებავთ?
@@ -39,6 +40,7 @@ phrases:
   - id: toiletries-10
     en: Is this shampoo or conditioner?
     ka: ეს შამპუნია თუ კონდიციონერი?
+    senses: { თუ: tu-or }
   - id: toiletries-11
     en: I have sensitive skin.
     ka: მგრძნობიარე კანი მაქვს.
@@ -62,6 +64,7 @@ phrases:
   - id: toiletries-17
     en: For hand washing or for a machine?
     ka: ხელით სარეცხი თუ მანქანის?
+    senses: { თუ: tu-or }
     speaker: them
   - id: toiletries-18
     en: Which one is the washing-up liquid?
@@ -84,6 +87,7 @@ phrases:
   - id: toiletries-23
     en: Warm light or cool?
     ka: თბილი ნათება თუ ცივი?
+    senses: { თუ: tu-or }
     speaker: them
   - id: toiletries-24
     en: A lighter or some matches, please.

@@ -5,6 +5,7 @@ phrases:
   - id: checkout-01
     en: I'm leaving and I'd like to settle up.
     ka: მივდივარ და გადახდა მინდა.
+    senses: { და: da-and }
   - id: checkout-02
     en: When do I have to be out of the room?
     ka: ოთახი როდის უნდა გავათავისუფლო?
@@ -49,6 +50,7 @@ phrases:
   - id: checkout-14
     en: I stayed two nights, not three.
     ka: ორი ღამე დავრჩი და არა სამი.
+    senses: { და: da-and }
   - id: checkout-15
     en: I've already paid for the room.
     ka: ოთახის ფული უკვე გადავიხადე.

@@ -9,13 +9,16 @@ phrases:
   - id: guesthouse-meals-02
     en: How much is it with breakfast and dinner?
     ka: საუზმით და ვახშმით რა ღირს?
+    senses: { და: da-and }
     note: To ask for half board, name the two meals like this.
   - id: guesthouse-meals-03
     en: I won't be having dinner here tonight.
     ka: დღეს აქ არ ვივახშმებ.
+    senses: { დღეს: dghes }
   - id: guesthouse-meals-04
     en: Would you like it with meals or without?
     ka: კვებით გინდათ თუ კვების გარეშე?
+    senses: { თუ: tu-or }
     speaker: them
   - id: guesthouse-meals-05
     en: We'd just like breakfast.
@@ -31,6 +34,7 @@ phrases:
   - id: guesthouse-meals-08
     en: Yes, dinner for two, please.
     ka: დიახ, ვახშამი ორ კაცზე, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: When counting people, კაცი, "man", covers women too.
   - id: guesthouse-meals-09
     en: Is there anything you don't eat?
@@ -63,6 +67,7 @@ phrases:
   - id: guesthouse-meals-17
     en: The cheese and the honey are our own.
     ka: ყველი და თაფლი ჩვენია.
+    senses: { და: da-and }
     speaker: them
   - id: guesthouse-meals-18
     en: Dinner was delicious.
@@ -87,3 +92,4 @@ phrases:
   - id: guesthouse-meals-24
     en: Bread, cheese and eggs will be enough.
     ka: პური, ყველი და კვერცხი საკმარისია.
+    senses: { და: da-and }

@@ -15,6 +15,7 @@ phrases:
   - id: hotel-03
     en: My room key, please.
     ka: ოთახის გასაღები, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: hotel-04
     en: Reception
     ka: მიმღები
@@ -30,6 +31,7 @@ phrases:
   - id: hotel-07
     en: May I have your passport, please?
     ka: პასპორტი მომეცით, თუ შეიძლება.
+    senses: { თუ: tu-if }
     speaker: them
   - id: hotel-08
     en: When will I get my passport back?
@@ -54,6 +56,7 @@ phrases:
   - id: hotel-14
     en: Shall I pay now or when I leave?
     ka: ახლა გადავიხადო თუ წასვლისას?
+    senses: { თუ: tu-or }
   - id: hotel-15
     en: Please fill in this form.
     ka: ეს ფორმა შეავსეთ.

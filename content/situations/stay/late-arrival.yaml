@@ -19,6 +19,7 @@ phrases:
   - id: late-arrival-05
     en: We'll get there after midnight.
     ka: შუაღამის შემდეგ მოვალთ.
+    senses: { შემდეგ: shemdeg }
   - id: late-arrival-06
     en: Will anyone be there to meet me at night?
     ka: ღამით ვინმე დამხვდება?
@@ -57,6 +58,7 @@ phrases:
   - id: late-arrival-16
     en: Please open the door for me.
     ka: კარი გამიღეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: late-arrival-17
     en: I'll let you in right away.
     ka: ახლავე გაგიღებთ.
@@ -71,6 +73,7 @@ phrases:
   - id: late-arrival-20
     en: Please text me the code.
     ka: კოდი მომწერეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: late-arrival-21
     en: The code doesn't work.
     ka: კოდი არ მუშაობს.

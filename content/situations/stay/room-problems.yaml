@@ -96,6 +96,7 @@ phrases:
   - id: room-problems-26
     en: I'll come up and have a look now.
     ka: ახლავე ამოვალ და ვნახავ.
+    senses: { და: da-and }
     speaker: them
   - id: room-problems-27
     en: We'll send someone to repair it.

@@ -9,6 +9,7 @@ phrases:
   - id: room-requests-01
     en: One more towel, please.
     ka: კიდევ ერთი პირსახოცი, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: room-requests-02
     en: Do you have an extra blanket?
     ka: ზედმეტი საბანი ხომ არ გაქვთ?
@@ -78,6 +79,7 @@ phrases:
   - id: room-requests-20
     en: Please clean the room.
     ka: ოთახი დაალაგეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: room-requests-21
     en: When shall we clean the room?
     ka: ოთახი როდის დავალაგოთ?
@@ -85,12 +87,15 @@ phrases:
   - id: room-requests-22
     en: Please come back later.
     ka: მოგვიანებით მოდით, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: room-requests-23
     en: There's no need to clean today.
     ka: დღეს დალაგება საჭირო არ არის.
+    senses: { დღეს: dghes }
   - id: room-requests-24
     en: Please change the bed linen.
     ka: თეთრეული გამოცვალეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: თეთრეული comes from თეთრი, "white", but means linen of any colour.
   - id: room-requests-25
     en: Could you wake me in the morning?

@@ -78,6 +78,7 @@ phrases:
   - id: declining-22
     en: I'll toast you with water, if I may.
     ka: წყლით დაგლოცავთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     note: Some hosts dislike toasts made with water, so wait for the answer.
   - id: declining-23
     en: I'm already tipsy.

@@ -56,26 +56,32 @@ phrases:
   - id: feast-14
     en: Pass me the bread, please.
     ka: პური მომაწოდეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: feast-pass-me
   - id: feast-15
     en: Pass me the cheese, please.
     ka: ყველი მომაწოდეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: feast-pass-me
   - id: feast-16
     en: Pass me the salt, please.
     ka: მარილი მომაწოდეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: feast-pass-me
   - id: feast-17
     en: Pass me the plum sauce, please.
     ka: ტყემალი მომაწოდეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: feast-pass-me
   - id: feast-18
     en: Pass me the herbs, please.
     ka: მწვანილი მომაწოდეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: feast-pass-me
   - id: feast-19
     en: Pass me the aubergine, please.
     ka: ბადრიჯანი მომაწოდეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
     pattern: feast-pass-me
   - id: feast-20
     en: Can I pass you anything?

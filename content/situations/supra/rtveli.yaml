@@ -72,6 +72,7 @@ phrases:
   - id: rtveli-18
     en: How is the crop this year?
     ka: წელს როგორი მოსავალია?
+    senses: { წელს: tseli-year }
   - id: rtveli-19
     en: I wish you a plentiful harvest!
     ka: ბარაქიან რთველს გისურვებთ!
@@ -89,6 +90,7 @@ phrases:
   - id: rtveli-23
     en: Try the fresh grape juice.
     ka: ტკბილი გასინჯეთ.
+    senses: { ტკბილი: tkbili-juice }
     speaker: them
     note: At harvest time ტკბილი, "sweet", means juice that has not yet fermented.
   - id: rtveli-24

@@ -5,6 +5,7 @@ phrases:
   - id: songs-01
     en: Please sing us something.
     ka: რამე გვიმღერეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: songs-02
     en: What is this song about?
     ka: რაზეა ეს სიმღერა?

@@ -83,6 +83,7 @@ phrases:
   - id: toasts-departed-23
     en: And now, to life!
     ka: ახლა კი სიცოცხლეს გაუმარჯოს!
+    senses: { კი: ki-even }
     speaker: them
   - id: toasts-departed-24
     en: To those they left behind!

@@ -61,6 +61,7 @@ phrases:
   - id: toasts-family-17
     en: To grandmothers and grandfathers!
     ka: ბებიებსა და ბაბუებს გაუმარჯოს!
+    senses: { და: da-and }
   - id: toasts-family-18
     en: Let's drink to the head of the family.
     ka: ოჯახის უფროსი ვადღეგრძელოთ.

@@ -94,6 +94,7 @@ phrases:
   - id: toasts-first-24
     en: To this day!
     ka: დღევანდელ დღეს გაუმარჯოს!
+    senses: { დღეს: dghe }
   - id: toasts-first-25
     en: May we always meet on happy occasions!
     ka: სულ ლხინში შევხვედროდეთ ერთმანეთს!

@@ -23,6 +23,7 @@ phrases:
   - id: toasts-friends-06
     en: To friends old and new!
     ka: ძველ და ახალ მეგობრებს გაუმარჯოს!
+    senses: { და: da-and }
   - id: toasts-friends-07
     en: What is life without friends?
     ka: რა არის ცხოვრება მეგობრების გარეშე?
@@ -55,6 +56,7 @@ phrases:
   - id: toasts-friends-15
     en: I wish you health and a long life.
     ka: ჯანმრთელობას და დიდხანს სიცოცხლეს გისურვებთ.
+    senses: { და: da-and }
   - id: toasts-friends-16
     en: To sweet memories!
     ka: ტკბილ მოგონებებს გაუმარჯოს!

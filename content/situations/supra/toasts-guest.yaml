@@ -48,6 +48,7 @@ phrases:
   - id: toasts-guest-13
     en: I came as a guest and leave as a friend.
     ka: სტუმრად მოვედი და მეგობრად მივდივარ.
+    senses: { და: da-and }
   - id: toasts-guest-14
     en: You have made me love Georgia.
     ka: თქვენ საქართველო შემაყვარეთ.

@@ -16,6 +16,7 @@ phrases:
   - id: winery-03
     en: Is it dry or semi-sweet?
     ka: მშრალია თუ ნახევრად ტკბილი?
+    senses: { თუ: tu-or, ტკბილი: tkbili }
   - id: winery-04
     en: Will you show us the wine cellar?
     ka: მარანს გვაჩვენებთ?
