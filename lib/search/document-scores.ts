@@ -1,0 +1,39 @@
+import type { SearchDocument } from "./documents";
+import type { SearchIndex } from "./search-index";
+import type { Match } from "./spelling-matches";
+
+export interface WeightedTerm {
+  matches: Match[];
+  weight: number;
+}
+
+/** A document that matches at least one term. */
+export interface Hit {
+  searchDocument: SearchDocument;
+  /** The sum over the terms of the term's weight times the quality of its best match in the document. */
+  score: number;
+  matchedTermCount: number;
+  lastMatchedTerm: WeightedTerm;
+}
+
+/** Returns the hits in pack order. */
+export function scoreDocuments({ documents }: SearchIndex, terms: WeightedTerm[]): Hit[] {
+  const hitsById = new Array<Hit | undefined>(documents.length);
+  for (const term of terms) {
+    // Only a term's first match in a document counts, so the best ones go first.
+    for (const { documentIds, quality } of [...term.matches].sort((a, b) => b.quality - a.quality)) {
+      const score = term.weight * quality;
+      for (const id of documentIds) {
+        const hit = hitsById[id];
+        if (!hit) {
+          hitsById[id] = { searchDocument: documents[id]!, score, matchedTermCount: 1, lastMatchedTerm: term };
+        } else if (hit.lastMatchedTerm !== term) {
+          hit.score += score;
+          hit.matchedTermCount++;
+          hit.lastMatchedTerm = term;
+        }
+      }
+    }
+  }
+  return hitsById.filter((hit) => hit !== undefined);
+}
