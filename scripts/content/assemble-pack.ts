@@ -19,6 +19,8 @@ type WordIdsByPhraseId = Map<string, string[]>;
 export function assemblePack(sources: Sources, clips: Map<string, Clip>, archive: Archive, release: Release): Pack {
   const { wordIdsByPhraseId } = linkWords(sources);
   const situations = assembleSituations(sources);
+  const topicPictures = indexById(sources.pictures.topics);
+  const dictTopicPictures = indexById(sources.pictures.dictTopics);
   return {
     version: release.version,
     publishedAt: release.publishedAt,
@@ -28,7 +30,7 @@ export function assemblePack(sources: Sources, clips: Map<string, Clip>, archive
     topics: sources.topics.map(({ id, title, free }, order) => ({
       id,
       title,
-      iconKey: getRequired(sources.pictures.topics, id).objectName,
+      iconKey: getRequired(topicPictures, id).objectName,
       order,
       isFree: free,
     })),
@@ -36,7 +38,7 @@ export function assemblePack(sources: Sources, clips: Map<string, Clip>, archive
     dictTopics: sources.dictTopics.map(({ id, title }, order) => ({
       id,
       title,
-      imageKey: getRequired(sources.pictures.dictTopics, id).objectName,
+      imageKey: getRequired(dictTopicPictures, id).objectName,
       order,
     })),
     phrases: assemblePhrases(sources, indexById(situations), clips, wordIdsByPhraseId),
@@ -93,6 +95,7 @@ function assembleWords(sources: Sources, clips: Map<string, Clip>, wordIdsByPhra
     [...new Set(wordIds)].map((wordId) => ({ wordId, phraseId })),
   );
   const linksByWordId = groupByKey(links, ({ wordId }) => wordId);
+  const wordPictures = indexById(sources.pictures.words);
   return sources.words
     .map(({ id, ka, en, usage, dictTopicId, forms }): Word => ({
       id,
@@ -101,7 +104,7 @@ function assembleWords(sources: Sources, clips: Map<string, Clip>, wordIdsByPhra
       english: en,
       usage,
       audioKey: getRequired(clips, id).audioKey,
-      imageKey: sources.pictures.words.get(id)?.objectName,
+      imageKey: wordPictures.get(id)?.objectName,
       dictTopicId,
       phraseIds: (linksByWordId.get(id) ?? []).map(({ phraseId }) => phraseId),
       forms: Object.entries(forms).map(([georgian, english]) => ({ georgian, english })),

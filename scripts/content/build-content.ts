@@ -1,8 +1,8 @@
-import { existsSync, readdirSync, readFileSync, rmSync, statSync } from "node:fs";
+import { existsSync, readFileSync, rmSync, statSync } from "node:fs";
 import path from "node:path";
 
 import { type Pack, packSchema } from "@/lib/pack/schema";
-import { getContentLayout } from "@/server/content-layout";
+import { getContentLayout, getPackFileName } from "@/server/content-layout";
 
 import { BUILD_DIRECTORY, ROOT_DIRECTORY, SOURCE_DIRECTORY } from "../paths";
 import { createArchive } from "./archive";
@@ -10,8 +10,9 @@ import { assemblePack } from "./assemble-pack";
 import { buildClips } from "./audio/build-clips";
 import { listClipRequests } from "./audio/clip-requests";
 import { checkContent } from "./check-content";
-import { writeContentVersion, writeOutputFile, writePackFiles } from "./content-directory";
+import { writeContentVersion, writePackFile } from "./content-directory";
 import { assertNoErrors } from "./content-error";
+import { writeOutputFile } from "./files";
 import { hashBytes, hashFiles } from "./hash";
 import { listFiles } from "./list-files";
 import { readRelease } from "./release";
@@ -33,11 +34,12 @@ export async function buildContent({ sourceDirectory = SOURCE_DIRECTORY, buildDi
   const bundleDirectory = path.join(buildDirectory, "pack");
   const stampFile = path.join(buildDirectory, "content-stamp.txt");
   const inputHash = hashInputs(sourceDirectory);
-  const computeStamp = (): string => inputHash + hashFileSizes([contentDirectory, bundleDirectory]);
+  const computeStamp = (): string => inputHash + hashFileStats([contentDirectory, bundleDirectory]);
   if (existsSync(stampFile) && readFileSync(stampFile, "utf8") === computeStamp()) {
     return contentDirectory;
   }
 
+  const startTimeMs = Date.now();
   const sources = readSources(sourceDirectory);
   assertNoErrors(await checkContent(sources, { wordLinks: true }));
   rmSync(stampFile, { force: true });
@@ -49,12 +51,11 @@ export async function buildContent({ sourceDirectory = SOURCE_DIRECTORY, buildDi
   );
   const pack = packSchema.parse(assemblePack(sources, clips, archive, readRelease(sourceDirectory)));
 
-  writePackFiles(contentDirectory, pack, archive.bytes);
+  writeOutputFile(path.join(archiveDirectory, archive.key), archive.bytes);
+  writePackFile(contentDirectory, pack);
   writeContentVersion(contentDirectory, pack);
   writeBundleFiles(bundleDirectory, pack);
-  for (const staleKey of readdirSync(archiveDirectory).filter((key) => key !== archive.key)) {
-    rmSync(path.join(archiveDirectory, staleKey));
-  }
+  deleteUnusedFiles(contentDirectory, pack, startTimeMs);
   writeOutputFile(stampFile, computeStamp());
   return contentDirectory;
 }
@@ -67,12 +68,29 @@ function writeBundleFiles(bundleDirectory: string, pack: Pack): void {
   }
 }
 
+/** Deletes the output of earlier builds. A file written since `startTimeMs` may belong to a concurrent build. */
+function deleteUnusedFiles(contentDirectory: string, pack: Pack, startTimeMs: number): void {
+  const { audioDirectory, archiveDirectory, packDirectory } = getContentLayout(contentDirectory);
+  const audioKeys = pack.archiveEntries.map(({ audioKey }) => audioKey);
+  const usedNames = new Set([...audioKeys, pack.audioArchiveKey, getPackFileName(pack.version)]);
+  for (const file of [audioDirectory, archiveDirectory, packDirectory].flatMap(listFiles)) {
+    const stats = statSync(file, { throwIfNoEntry: false });
+    if (stats && stats.mtimeMs < startTimeMs && !usedNames.has(path.basename(file))) {
+      rmSync(file, { force: true });
+    }
+  }
+}
+
 function hashInputs(sourceDirectory: string): string {
   const toolFiles = TOOL_DIRECTORIES.flatMap((directory) => listFiles(path.join(ROOT_DIRECTORY, directory)));
   return hashFiles([...listFiles(sourceDirectory), ...toolFiles, path.join(ROOT_DIRECTORY, "package-lock.json")]);
 }
 
-function hashFileSizes(directories: string[]): string {
-  const files = directories.flatMap(listFiles);
-  return hashBytes(files.map((file) => `${path.basename(file)}:${statSync(file).size}`).join());
+/** Hashes names, sizes and modification times, which detects a changed output file without reading it. */
+function hashFileStats(directories: string[]): string {
+  const records = directories.flatMap(listFiles).map((file) => {
+    const stats = statSync(file, { throwIfNoEntry: false });
+    return [path.basename(file), stats?.size, stats?.mtimeMs];
+  });
+  return hashBytes(records.join());
 }

@@ -9,6 +9,7 @@ import { buildContent, type BuildOptions } from "./build-content";
 import { addBuildOptions } from "./build-options";
 import { checkContent } from "./check-content";
 import { assertNoErrors } from "./content-error";
+import { isInside } from "./files";
 import { readSources } from "./sources";
 
 const program = addBuildOptions(new Command("npm run content --"));
@@ -35,10 +36,10 @@ program
     const isSelected = (file: string): boolean => paths.length === 0 || paths.some((parent) => isInside(file, parent));
     const sources = readSources(sourceDirectory);
     const errors = await checkContent(sources, options);
-    // An unreadable word file suspends the link check of every file, so it is always reported.
-    const blockingErrors = options.wordLinks
-      ? sources.errors.filter(({ file }) => isInside(file, path.join(sourceDirectory, "words")))
-      : [];
+    // An unreadable index, word file or list suspends checks of other files, so it is always reported.
+    const blockingErrors = sources.errors.filter(
+      ({ file }) => !["situations", "recordings"].some((name) => isInside(file, path.join(sourceDirectory, name))),
+    );
     assertNoErrors(errors.filter((error) => isSelected(error.file) || blockingErrors.includes(error)));
 
     const [phraseCount, wordCount] = [sources.phrases, sources.words].map(
@@ -46,9 +47,5 @@ program
     );
     console.log(`No errors in ${phraseCount} phrases and ${wordCount} words.`);
   });
-
-function isInside(childPath: string, parentPath: string): boolean {
-  return !path.relative(parentPath, childPath).startsWith("..");
-}
 
 runCommand(() => program.parseAsync());

@@ -1,23 +1,17 @@
-import { existsSync, mkdirSync, readFileSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { gunzipSync } from "node:zlib";
 
 import { gzipSync } from "fflate";
-import writeFileAtomic from "write-file-atomic";
 
 import { type ContentVersion, contentVersionSchema, type Pack } from "@/lib/pack/schema";
 import { getContentLayout, getPackFileName } from "@/server/content-layout";
 
-/** Writes `data` to `filePath` atomically, creating its directory. */
-export function writeOutputFile(filePath: string, data: Uint8Array | string): void {
-  mkdirSync(path.dirname(filePath), { recursive: true });
-  writeFileAtomic.sync(filePath, typeof data === "string" ? data : Buffer.from(data));
-}
+import { readJsonFile, writeOutputFile } from "./files";
 
-/** Writes the archive and the compressed pack. Clients learn of them only after `writeContentVersion`. */
-export function writePackFiles(contentDirectory: string, pack: Pack, archiveBytes: Uint8Array): void {
-  const { archiveDirectory, packDirectory } = getContentLayout(contentDirectory);
-  writeOutputFile(path.join(archiveDirectory, pack.audioArchiveKey), archiveBytes);
+/** Writes the compressed pack. Clients learn of it only after `writeContentVersion`. */
+export function writePackFile(contentDirectory: string, pack: Pack): void {
+  const { packDirectory } = getContentLayout(contentDirectory);
   // The output of Node's zlib depends on the processor, and fflate's does not.
   const compressedPack = gzipSync(Buffer.from(JSON.stringify(pack)), { mtime: 0 });
   writeOutputFile(path.join(packDirectory, getPackFileName(pack.version)), compressedPack);
@@ -29,7 +23,7 @@ export function writeContentVersion(contentDirectory: string, pack: Pack): void 
 
 export function readContentVersion(contentDirectory: string): ContentVersion | undefined {
   const { versionFile } = getContentLayout(contentDirectory);
-  return existsSync(versionFile) ? contentVersionSchema.parse(JSON.parse(readFileSync(versionFile, "utf8"))) : undefined;
+  return existsSync(versionFile) ? readJsonFile(versionFile, contentVersionSchema) : undefined;
 }
 
 /** Reads the pack that the version file of `contentDirectory` names. */

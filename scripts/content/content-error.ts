@@ -9,6 +9,15 @@ export interface ContentError extends SourceLocation {
   message: string;
 }
 
+export function getErrorMessage(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** Wraps `cause` in an error whose message starts with `filePath`. */
+export function createFileError(filePath: string, cause: unknown): Error {
+  return new Error(`${path.relative(process.cwd(), filePath)}: ${getErrorMessage(cause)}`, { cause });
+}
+
 export function formatLocation({ file, line }: SourceLocation): string {
   return `${path.relative(process.cwd(), file)}:${line}`;
 }

@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { readFileSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { ROOT_DIRECTORY } from "../paths";
@@ -12,4 +12,9 @@ export function hashBytes(data: Uint8Array | string): string {
 /** Returns one SHA-256 over the relative path and the bytes of each file. */
 export function hashFiles(filePaths: string[]): string {
   return hashBytes(filePaths.map((file) => path.relative(ROOT_DIRECTORY, file) + hashBytes(readFileSync(file))).join());
+}
+
+/** Returns whether the clip or archive at `filePath` exists and has the bytes that its key names. */
+export function isIntactFile(filePath: string): boolean {
+  return existsSync(filePath) && hashBytes(readFileSync(filePath)).startsWith(path.parse(filePath).name);
 }

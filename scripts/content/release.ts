@@ -1,11 +1,10 @@
-import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import writeFileAtomic from "write-file-atomic";
 import { z } from "zod";
 
 import type { Pack } from "@/lib/pack/schema";
 
+import { readJsonFile, writeOutputFile } from "./files";
 import { hashBytes } from "./hash";
 
 const releaseSchema = z.object({ version: z.int().nonnegative(), publishedAt: z.iso.datetime(), packHash: z.string() });
@@ -14,11 +13,11 @@ const releaseSchema = z.object({ version: z.int().nonnegative(), publishedAt: z.
 export type Release = z.infer<typeof releaseSchema>;
 
 export function readRelease(sourceDirectory: string): Release {
-  return releaseSchema.parse(JSON.parse(readFileSync(getReleaseFile(sourceDirectory), "utf8")));
+  return readJsonFile(getReleaseFile(sourceDirectory), releaseSchema);
 }
 
 export function writeRelease(sourceDirectory: string, release: Release): void {
-  writeFileAtomic.sync(getReleaseFile(sourceDirectory), `${JSON.stringify(release, null, 2)}\n`);
+  writeOutputFile(getReleaseFile(sourceDirectory), `${JSON.stringify(release, null, 2)}\n`);
 }
 
 /** Hashes the content of `pack`, without its version and date. */

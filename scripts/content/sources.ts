@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs";
 import path from "node:path";
 
 import type { z } from "zod";
@@ -5,12 +6,11 @@ import type { z } from "zod";
 import { readRecordings, type Recording } from "./audio/recordings";
 import type { ContentError, SourceLocation } from "./content-error";
 import { listFiles } from "./list-files";
+import { type PictureAssignments, readPictureAssignments } from "./picture-assignments";
 import { readSourceFile, type SourceFile } from "./source-file";
 import {
   dictionarySchema,
   type DictTopicSource,
-  iconsSchema,
-  objectNamesSchema,
   type PatternSource,
   type PhraseSource,
   situationSchema,
@@ -25,17 +25,15 @@ import {
 /** A source entry that can report the location of each of its fields. */
 export type Located<Entry> = Entry & { getLocation: (...keyPath: PropertyKey[]) => SourceLocation };
 
-/** Maps the id of a topic, a dictionary topic or a word to the object that pictures it. */
-export type PictureAssignments = Map<string, Located<{ objectName: string }>>;
-
 export interface Sources {
+  directory: string;
   topics: Located<TopicSource>[];
   situations: Located<SituationSource & { id: string; topicId: string }>[];
   phrases: Located<PhraseSource & { situationId: string }>[];
   patterns: Located<PatternSource>[];
   dictTopics: Located<DictTopicSource>[];
   words: Located<WordSource & { dictTopicId: string }>[];
-  pictures: Record<"topics" | "dictTopics" | "words", PictureAssignments>;
+  pictures: PictureAssignments;
   /** Keyed by clip name. */
   recordings: Map<string, Recording>;
   allowedForms: Set<string>;
@@ -47,62 +45,74 @@ export interface Sources {
 
 /** Reads every text source under `sourceDirectory`. */
 export function readSources(sourceDirectory: string): Sources {
+  const directory = path.resolve(sourceDirectory);
   const errors: ContentError[] = [];
   const readPaths = new Set<string>();
 
-  function readFile<Data>(filePath: string, schema: z.ZodType<Data>): SourceFile<Data> | undefined {
-    const absolutePath = path.resolve(sourceDirectory, filePath);
-    const result = readSourceFile(absolutePath, schema);
+  /** `reference` is the index entry that lists the file. A file that is listed twice is read once. */
+  function readFile<Data>(filePath: string, schema: z.ZodType<Data>, reference?: SourceLocation): SourceFile<Data> | undefined {
+    const absolutePath = path.resolve(directory, filePath);
+    if (readPaths.has(absolutePath)) {
+      return undefined;
+    }
     readPaths.add(absolutePath);
+    if (reference && !existsSync(absolutePath)) {
+      errors.push({ ...reference, message: `The file ${filePath} does not exist.` });
+      return undefined;
+    }
+    const result = readSourceFile(absolutePath, schema);
     errors.push(...result.errors);
     return result.source;
   }
 
-  function readList<Entry>(filePath: string, schema: z.ZodType<Entry[]>): Located<Entry>[] {
-    const file = readFile(filePath, schema);
+  function readList<Entry>(filePath: string, schema: z.ZodType<Entry[]>, reference?: SourceLocation): Located<Entry>[] {
+    const file = readFile(filePath, schema, reference);
     return file ? locateEntries(file.data, file) : [];
   }
 
+  function findUnlistedFiles(directoryName: string, indexName: string): ContentError[] {
+    return listFiles(path.join(directory, directoryName))
+      .filter((file) => !readPaths.has(file))
+      .map((file) => ({ file, line: 1, message: `${indexName} does not list this file.` }));
+  }
+
   const topics = readList("topics.yaml", topicsSchema);
+  const dictTopics = readList("dictionary.yaml", dictionarySchema);
+  const hasReadableIndexes = errors.length === 0;
+
   const situations = topics.flatMap((topic) =>
-    topic.situations.flatMap((id) => {
-      const file = readFile(`situations/${topic.id}/${id}.yaml`, situationSchema);
+    topic.situations.flatMap((id, index) => {
+      const file = readFile(`situations/${topic.id}/${id}.yaml`, situationSchema, topic.getLocation("situations", index));
       return file ? [{ ...file.data, id, topicId: topic.id, getLocation: file.getLocation }] : [];
     }),
   );
-  const dictTopics = readList("dictionary.yaml", dictionarySchema);
-  const words = dictTopics.flatMap(({ id }) =>
-    readList(`words/${id}.yaml`, wordsSchema).map((word) => ({ ...word, dictTopicId: id })),
-  );
-
-  for (const [directoryName, indexName] of Object.entries({ situations: "topics.yaml", words: "dictionary.yaml" })) {
-    const unlistedPaths = listFiles(path.resolve(sourceDirectory, directoryName)).filter((file) => !readPaths.has(file));
-    errors.push(...unlistedPaths.map((file) => ({ file, line: 1, message: `${indexName} does not list this file.` })));
-  }
-
   const phrases = situations.flatMap((situation) =>
     locateEntries(situation.phrases, situation, "phrases").map((phrase) => ({ ...phrase, situationId: situation.id })),
   );
-  const recordingResult = readRecordings(path.resolve(sourceDirectory, "recordings"), [...phrases, ...words]);
-  errors.push(...recordingResult.errors);
-  const iconsFile = readFile("pictures/icons.yaml", iconsSchema);
-  const wordPicturesFile = readFile("pictures/words.yaml", objectNamesSchema);
+  const words = dictTopics.flatMap(({ id, getLocation }) =>
+    readList(`words/${id}.yaml`, wordsSchema, getLocation("id")).map((word) => ({ ...word, dictTopicId: id })),
+  );
+  const hasAllEntries = errors.length === 0;
+
+  if (hasReadableIndexes) {
+    errors.push(...findUnlistedFiles("situations", "topics.yaml"), ...findUnlistedFiles("words", "dictionary.yaml"));
+  }
+  const recordingResult = readRecordings(path.join(directory, "recordings"), { phrases, words, hasAllEntries });
+  const { errors: pictureErrors, ...pictures } = readPictureAssignments(path.join(directory, "pictures"));
+  errors.push(...recordingResult.errors, ...pictureErrors);
 
   return {
+    directory,
     topics,
     situations,
     phrases,
     patterns: situations.flatMap((situation) => locateEntries(situation.patterns, situation, "patterns")),
     dictTopics,
     words,
-    pictures: {
-      topics: new Map(iconsFile && locatePictures(iconsFile.data.topics, iconsFile, "topics")),
-      dictTopics: new Map(iconsFile && locatePictures(iconsFile.data.dictionary, iconsFile, "dictionary")),
-      words: new Map(wordPicturesFile && locatePictures(wordPicturesFile.data, wordPicturesFile)),
-    },
+    pictures,
     recordings: recordingResult.recordings,
     allowedForms: new Set(
-      listFiles(path.resolve(sourceDirectory, "spelling/allow")).flatMap((file) =>
+      listFiles(path.join(directory, "spelling/allow")).flatMap((file) =>
         Object.keys(readFile(file, spellingListSchema)?.data ?? {}),
       ),
     ),
@@ -116,10 +126,4 @@ function locateEntries<Entry>(entries: Entry[], parent: Located<object>, ...list
     ...entry,
     getLocation: (...keyPath) => parent.getLocation(...listPath, index, ...keyPath),
   }));
-}
-
-function locatePictures(objectNames: Record<string, string>, file: Located<object>, ...mapPath: string[]): PictureAssignments {
-  return new Map(
-    Object.entries(objectNames).map(([id, objectName]) => [id, { objectName, getLocation: () => file.getLocation(...mapPath, id) }]),
-  );
 }

@@ -50,8 +50,16 @@ function linkPhrase(
     }
   });
 
-  for (const form of Object.keys(phrase.senses).filter((senseForm) => !forms.includes(senseForm))) {
-    errors.push({ ...phrase.getLocation("senses", form), message: `senses: The phrase does not contain "${form}".` });
+  for (const [form, sense] of Object.entries(phrase.senses)) {
+    const occurrenceCount = forms.filter((tokenForm) => tokenForm === form).length;
+    if (occurrenceCount === 0) {
+      errors.push({ ...phrase.getLocation("senses", form), message: `senses: The phrase does not contain "${form}".` });
+    } else if (Array.isArray(sense) && sense.length !== occurrenceCount) {
+      errors.push({
+        ...phrase.getLocation("senses", form),
+        message: `senses: Expected one word id for each occurrence of "${form}": ${occurrenceCount}, not ${sense.length}.`,
+      });
+    }
   }
   return { wordIds, errors };
 }

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import { Command } from "commander";
@@ -8,13 +8,9 @@ import { getContentLayout } from "@/server/content-layout";
 import { readEnvironment } from "@/server/environment";
 
 import { buildContent, type BuildOptions } from "../content/build-content";
-import {
-  readContentVersion,
-  readCurrentPack,
-  writeContentVersion,
-  writeOutputFile,
-  writePackFiles,
-} from "../content/content-directory";
+import { readContentVersion, readCurrentPack, writeContentVersion, writePackFile } from "../content/content-directory";
+import { isInside, writeOutputFile } from "../content/files";
+import { isIntactFile } from "../content/hash";
 import { hashPack, readRelease, type Release, writeRelease } from "../content/release";
 
 export const publishCommand: Command = new Command("publish")
@@ -25,16 +21,16 @@ export const publishCommand: Command = new Command("publish")
     if (publishedDirectory === undefined) {
       throw new Error("Set CONTENT_DIR to the directory that the servers read.");
     }
-    const builtDirectory = await buildContent(options);
-    if (path.resolve(builtDirectory) === path.resolve(publishedDirectory)) {
-      throw new Error(`CONTENT_DIR must not be ${builtDirectory}, which every build overwrites.`);
+    if (isInside(publishedDirectory, options.buildDirectory)) {
+      throw new Error(`CONTENT_DIR must be outside ${options.buildDirectory}, which every build overwrites.`);
     }
+    const builtDirectory = await buildContent(options);
     const builtPack = readCurrentPack(builtDirectory);
-    const release = getNextRelease(readRelease(options.sourceDirectory), hashPack(builtPack));
-    assertNoConflict(publishedDirectory, release);
+    const release = chooseRelease(readRelease(options.sourceDirectory), hashPack(builtPack), publishedDirectory);
 
     const pack = { ...builtPack, version: release.version, publishedAt: release.publishedAt };
-    copyPackFiles(pack, builtDirectory, publishedDirectory);
+    copyAudioFiles(pack, builtDirectory, publishedDirectory);
+    writePackFile(publishedDirectory, pack);
     writeRelease(options.sourceDirectory, release);
     writeContentVersion(publishedDirectory, pack);
     console.log(
@@ -42,33 +38,32 @@ export const publishCommand: Command = new Command("publish")
     );
   });
 
-function getNextRelease(lastRelease: Release, packHash: string): Release {
-  return lastRelease.packHash === packHash
-    ? lastRelease
-    : { version: lastRelease.version + 1, publishedAt: new Date().toISOString(), packHash };
-}
-
-/** Refuses to change a published version or to lower the live one. */
-function assertNoConflict(publishedDirectory: string, release: Release): void {
-  const liveVersion = readContentVersion(publishedDirectory)?.version ?? 0;
-  const hasConflict =
-    liveVersion > release.version ||
-    (liveVersion === release.version && hashPack(readCurrentPack(publishedDirectory)) !== release.packHash);
-  if (hasConflict) {
-    throw new Error(
-      `Cannot publish version ${release.version}: ${publishedDirectory} serves version ${liveVersion} with other content. Pull the commit that published it.`,
-    );
+/** Returns the release for the pack with `packHash`. Refuses to change a published version or to lower the live one. */
+function chooseRelease(lastRelease: Release, packHash: string, publishedDirectory: string): Release {
+  const release =
+    lastRelease.packHash === packHash
+      ? lastRelease
+      : { version: lastRelease.version + 1, publishedAt: new Date().toISOString(), packHash };
+  const live = readContentVersion(publishedDirectory);
+  if (!live || live.version < release.version) {
+    return release;
   }
+  if (live.version === release.version && hashPack(readCurrentPack(publishedDirectory)) === packHash) {
+    return { ...release, publishedAt: live.publishedAt };
+  }
+  throw new Error(
+    `Cannot publish version ${release.version}: ${publishedDirectory} already serves version ${live.version}. Pull the commit that published it.`,
+  );
 }
 
-function copyPackFiles(pack: Pack, builtDirectory: string, publishedDirectory: string): void {
-  const built = getContentLayout(builtDirectory);
-  const published = getContentLayout(publishedDirectory);
-  for (const { audioKey } of pack.archiveEntries) {
-    const clipFile = path.join(published.audioDirectory, audioKey);
-    if (!existsSync(clipFile)) {
-      writeOutputFile(clipFile, readFileSync(path.join(built.audioDirectory, audioKey)));
+/** Copies the clips and the archive of `pack` that are missing from, or damaged in, `publishedDirectory`. */
+function copyAudioFiles(pack: Pack, builtDirectory: string, publishedDirectory: string): void {
+  const { audioDirectory, archiveDirectory } = getContentLayout(builtDirectory);
+  const clipFiles = pack.archiveEntries.map(({ audioKey }) => path.join(audioDirectory, audioKey));
+  for (const builtFile of [...clipFiles, path.join(archiveDirectory, pack.audioArchiveKey)]) {
+    const publishedFile = path.join(publishedDirectory, path.relative(builtDirectory, builtFile));
+    if (!isIntactFile(publishedFile)) {
+      writeOutputFile(publishedFile, readFileSync(builtFile));
     }
   }
-  writePackFiles(publishedDirectory, pack, readFileSync(path.join(built.archiveDirectory, pack.audioArchiveKey)));
 }

@@ -1,7 +1,6 @@
 import { Command, Option } from "commander";
 
 import { indexById } from "@/lib/collections";
-import type { Pack } from "@/lib/pack/schema";
 import { reportTypeSchema, targetKindSchema } from "@/lib/reports/schema";
 import { type Database, describeDatabaseError, openDatabase } from "@/server/database/database";
 import {
@@ -13,8 +12,8 @@ import {
 } from "@/server/database/reports";
 import { readEnvironment } from "@/server/environment";
 
-import { buildContent, type BuildOptions } from "../content/build-content";
-import { readCurrentPack } from "../content/content-directory";
+import type { BuildOptions } from "../content/build-content";
+import { readSources, type Sources } from "../content/sources";
 import { formatCsv } from "./csv";
 
 type ReportRow = StoredReport & { targetText: string };
@@ -32,7 +31,7 @@ reportsCommand
   .action(async (_options, command: Command) => {
     const options = command.optsWithGlobals<ReportFilter & BuildOptions & { csv?: boolean }>();
     const reports = await runWithDatabase((database) => listReports(database, options));
-    const rows = addTargetText(reports, readCurrentPack(await buildContent(options)));
+    const rows = addTargetText(reports, readSources(options.sourceDirectory));
     process.stdout.write(
       options.csv ? formatReportCsv(rows) : `${rows.map(formatReport).join("")}Reports: ${rows.length}\n`,
     );
@@ -70,15 +69,16 @@ async function runWithDatabase<Result>(operation: (database: Database) => Promis
   }
 }
 
-function addTargetText(reports: StoredReport[], pack: Pack): ReportRow[] {
+/** Takes the text from the sources, not the pack, so that listing works while a correction is unfinished. */
+function addTargetText(reports: StoredReport[], sources: Sources): ReportRow[] {
   const targets = {
-    phrase: indexById(pack.phrases),
-    word: indexById(pack.words),
-    situation: indexById(pack.situations),
+    phrase: indexById(sources.phrases),
+    word: indexById(sources.words),
+    situation: indexById(sources.situations),
   };
   return reports.map((report) => {
-    const target = targets[report.targetKind].get(report.targetId) ?? { title: "(not in the current pack)" };
-    return { ...report, targetText: "title" in target ? target.title : `${target.georgian} | ${target.english}` };
+    const target = targets[report.targetKind].get(report.targetId) ?? { title: "(not in the current content)" };
+    return { ...report, targetText: "title" in target ? target.title : `${target.ka} | ${target.en}` };
   });
 }
 

@@ -3,11 +3,12 @@ import { availableParallelism } from "node:os";
 
 import pMap from "p-map";
 
-import { assertNoErrors, type ContentError } from "../content/content-error";
-import { getErrorMessage } from "./errors";
+import { assertNoErrors, type ContentError, getErrorMessage } from "../content/content-error";
+import { writeOutputFiles } from "../content/files";
+import type { startProgressBar } from "../progress-bar";
 import { generateIndexModule, INDEX_MODULE_PATH } from "./index-module";
 import { createEmptyManifest, type Manifest, MANIFEST_PATH, readManifest } from "./manifest";
-import { getTargetStatus, listUnusedOutputFiles, writeOutputFiles } from "./outputs";
+import { getTargetStatus, listUnusedOutputFiles } from "./outputs";
 import type { PictureSources } from "./sources";
 import { listTargets, type Target } from "./targets";
 
@@ -24,7 +25,7 @@ export interface BuildSummary {
 export async function buildPictures(
   sources: PictureSources,
   assetsDirectory: string,
-  onProgress?: (completedCount: number, totalCount: number) => void,
+  startProgress?: typeof startProgressBar,
 ): Promise<BuildSummary> {
   const { targets, errors: sourceErrors } = listTargets(sources);
   assertNoErrors(sourceErrors);
@@ -32,7 +33,7 @@ export async function buildPictures(
   const manifest = readManifest(assetsDirectory);
   const pendingTargets = targets.filter((target) => getTargetStatus(target, manifest, assetsDirectory) !== "current");
   const renderErrors: ContentError[] = [];
-  let completedCount = 0;
+  const progressBar = pendingTargets.length > 0 ? startProgress?.("Pictures", pendingTargets.length) : undefined;
 
   async function buildTarget(target: Target): Promise<void> {
     try {
@@ -42,10 +43,10 @@ export async function buildPictures(
     } catch (error) {
       renderErrors.push({ ...target.location, message: `${target.name}: ${getErrorMessage(error)}` });
     }
-    completedCount += 1;
-    onProgress?.(completedCount, pendingTargets.length);
+    progressBar?.increment();
   }
   await pMap(pendingTargets, buildTarget, { concurrency: availableParallelism() });
+  progressBar?.stop();
 
   const prunedManifest = pruneManifest(manifest, targets);
   writeOutputFiles(

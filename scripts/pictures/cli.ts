@@ -1,14 +1,15 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { SingleBar } from "cli-progress";
 import { Argument, Command } from "commander";
 
 import { runCommand } from "@/server/run-command";
 
+import { checkPictureReferences } from "../content/checks/picture-references";
 import { assertNoErrors, formatErrors } from "../content/content-error";
 import { readSources } from "../content/sources";
 import { ROOT_DIRECTORY, SOURCE_DIRECTORY } from "../paths";
+import { startProgressBar } from "../progress-bar";
 import { buildPictures } from "./build-pictures";
 import { checkCoverage } from "./check-coverage";
 import { checkPictures } from "./check-pictures";
@@ -21,14 +22,7 @@ const ASSETS_DIRECTORY = path.join(ROOT_DIRECTORY, "assets");
 
 async function runRender(): Promise<void> {
   const sources = readPictureSources(PICTURES_DIRECTORY);
-  const progressBar = new SingleBar({ format: "Rendering {bar} {value}/{total}", clearOnComplete: true });
-  progressBar.start(0, 0);
-  const summary = await buildPictures(sources, ASSETS_DIRECTORY, (completedCount, totalCount) => {
-    progressBar.setTotal(totalCount);
-    progressBar.update(completedCount);
-  }).finally(() => {
-    progressBar.stop();
-  });
+  const summary = await buildPictures(sources, ASSETS_DIRECTORY, startProgressBar);
   const { renderedCount, unchangedCount, deletedFileCount } = summary;
   console.log(`Pictures: ${renderedCount} rendered, ${unchangedCount} unchanged, ${deletedFileCount} files deleted.`);
 }
@@ -36,8 +30,10 @@ async function runRender(): Promise<void> {
 function runCheck(): void {
   const sources = readPictureSources(PICTURES_DIRECTORY);
   assertNoErrors(sources.errors);
+  const textSources = readSources(SOURCE_DIRECTORY);
   assertNoErrors([
-    ...checkCoverage(sources, readSources(SOURCE_DIRECTORY)),
+    ...checkCoverage(sources.scenes, textSources.topics),
+    ...checkPictureReferences(textSources),
     ...checkPictures(sources, ASSETS_DIRECTORY),
   ]);
   console.log(`No errors in ${sources.scenes.length} scenes and ${sources.words.length} word pictures.`);

@@ -3,7 +3,7 @@ import { availableParallelism } from "node:os";
 import pMap from "p-map";
 import sharp, { type OverlayOptions } from "sharp";
 
-import { getErrorMessage } from "./errors";
+import { getErrorMessage } from "../content/content-error";
 import { createElement } from "./svg";
 
 export interface Tile {

@@ -4,8 +4,8 @@ import path from "node:path";
 import { getIconData } from "@iconify/utils";
 import { icons as notoIcons } from "@iconify-json/noto";
 
+import { createFileError } from "../content/content-error";
 import { listFiles } from "../content/list-files";
-import { createFileError } from "./errors";
 import { type Box, createElement, formatViewBox, parseAttributes, prefixIds } from "./svg";
 
 export const DRAWING_KINDS = ["backdrops", "people", "objects"] as const;

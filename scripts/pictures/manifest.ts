@@ -1,9 +1,9 @@
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync } from "node:fs";
 import path from "node:path";
 
 import { z } from "zod";
 
-import { createFileError } from "./errors";
+import { readJsonFile } from "../content/files";
 
 export const MANIFEST_PATH = "pictures/manifest.json";
 
@@ -22,12 +22,5 @@ export function createEmptyManifest(): Manifest {
 
 export function readManifest(assetsDirectory: string): Manifest {
   const manifestPath = path.join(assetsDirectory, MANIFEST_PATH);
-  if (!existsSync(manifestPath)) {
-    return createEmptyManifest();
-  }
-  try {
-    return manifestSchema.parse(JSON.parse(readFileSync(manifestPath, "utf8")));
-  } catch (error) {
-    throw createFileError(manifestPath, error);
-  }
+  return existsSync(manifestPath) ? readJsonFile(manifestPath, manifestSchema) : createEmptyManifest();
 }

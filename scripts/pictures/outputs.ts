@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, writeFileSync } from "node:fs";
+import { existsSync } from "node:fs";
 import path from "node:path";
 
 import { listFiles } from "../content/list-files";
@@ -25,13 +25,4 @@ export function listUnusedOutputFiles(targets: Target[], assetsDirectory: string
   const outputPaths = [MANIFEST_PATH, INDEX_MODULE_PATH, ...targets.flatMap((target) => target.outputPaths)];
   const expectedFiles = new Set(outputPaths.map((outputPath) => path.join(assetsDirectory, outputPath)));
   return listOutputFiles(assetsDirectory).filter((file) => !expectedFiles.has(file));
-}
-
-/** Writes `files`, whose keys are paths relative to `assetsDirectory`. */
-export function writeOutputFiles(files: Record<string, Buffer | string>, assetsDirectory: string): void {
-  for (const [outputPath, contents] of Object.entries(files)) {
-    const file = path.join(assetsDirectory, outputPath);
-    mkdirSync(path.dirname(file), { recursive: true });
-    writeFileSync(file, contents);
-  }
 }

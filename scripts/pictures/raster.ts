@@ -2,8 +2,8 @@ import { readFile } from "node:fs/promises";
 
 import sharp from "sharp";
 
+import { createFileError } from "../content/content-error";
 import { type Drawing, getMarkup } from "./drawing-library";
-import { createFileError } from "./errors";
 import { type Box, createDocument, getEnclosingSquare } from "./svg";
 
 const MEASUREMENT_SIZE = 512;

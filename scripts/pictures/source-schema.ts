@@ -1,10 +1,11 @@
 import { z } from "zod";
 
-const name = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, "A name contains only a-z, 0-9 and single hyphens.");
+import { idSchema } from "../content/source-schema";
+
 const coordinate = z.coerce.number().min(0).max(1000);
 
 const placementFields = {
-  name,
+  name: idSchema,
   x: coordinate.optional(),
   y: coordinate.optional(),
   shadow: z.stringbool().default(true),
@@ -30,20 +31,12 @@ function expandShorthand(entry: unknown): unknown {
 }
 
 export const sceneSchema = z.strictObject({
-  backdrop: name,
+  backdrop: idSchema,
   people: z.array(z.preprocess(expandShorthand, personSchema)).max(3).default([]),
   objects: z.array(z.preprocess(expandShorthand, objectSchema)).max(5).default([]),
 });
 
-export const scenesSchema = z.record(name, sceneSchema);
-
-/** Maps a word id or a topic id to an object name. An empty file parses as null. */
-export const objectNamesSchema = z
-  .record(name, name)
-  .nullable()
-  .transform((entries) => entries ?? {});
-
-export const iconsSchema = z.strictObject({ topics: objectNamesSchema, dictionary: objectNamesSchema });
+export const scenesSchema = z.record(idSchema, sceneSchema);
 
 export type PersonSource = z.infer<typeof personSchema>;
 export type ObjectSource = z.infer<typeof objectSchema>;

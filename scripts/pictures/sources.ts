@@ -2,9 +2,10 @@ import path from "node:path";
 
 import type { ContentError, SourceLocation } from "../content/content-error";
 import { listFiles } from "../content/list-files";
+import { type PictureAssignments, readPictureAssignments } from "../content/picture-assignments";
 import { readSourceFile, type SourceFile } from "../content/source-file";
 import { DrawingLibrary } from "./drawing-library";
-import { iconsSchema, objectNamesSchema, type SceneSource, scenesSchema } from "./source-schema";
+import { type SceneSource, scenesSchema } from "./source-schema";
 
 export interface SceneEntry {
   id: string;
@@ -13,20 +14,10 @@ export interface SceneEntry {
   location: SourceLocation;
 }
 
-/** An entry of words.yaml or icons.yaml. */
-export interface ObjectEntry {
-  id: string;
-  objectName: string;
-  location: SourceLocation;
-}
-
-export interface PictureSources {
+export interface PictureSources extends PictureAssignments {
   library: DrawingLibrary;
   appIconPath: string;
   scenes: SceneEntry[];
-  words: ObjectEntry[];
-  topicIcons: ObjectEntry[];
-  dictionaryIcons: ObjectEntry[];
   /** The YAML files that could not be read. Their entries are absent from the lists above. */
   errors: ContentError[];
 }
@@ -36,35 +27,17 @@ export function readPictureSources(picturesDirectory: string): PictureSources {
   const sceneFiles = listFiles(path.join(picturesDirectory, "scenes")).map((file) =>
     readSourceFile(file, scenesSchema),
   );
-  const wordsFile = readSourceFile(path.join(picturesDirectory, "words.yaml"), objectNamesSchema);
-  const iconsFile = readSourceFile(path.join(picturesDirectory, "icons.yaml"), iconsSchema);
-  const words = wordsFile.source;
-  const icons = iconsFile.source;
-
+  const assignments = readPictureAssignments(picturesDirectory);
   return {
+    ...assignments,
     library: new DrawingLibrary(picturesDirectory),
     appIconPath: path.join(picturesDirectory, "app-icon.svg"),
     scenes: sceneFiles.flatMap(({ source }) => (source ? listSceneEntries(source) : [])),
-    words: words ? listObjectEntries(words.data, words) : [],
-    topicIcons: icons ? listObjectEntries(icons.data.topics, icons, "topics") : [],
-    dictionaryIcons: icons ? listObjectEntries(icons.data.dictionary, icons, "dictionary") : [],
-    errors: [...sceneFiles, wordsFile, iconsFile].flatMap(({ errors }) => errors),
+    errors: [...sceneFiles, assignments].flatMap(({ errors }) => errors),
   };
 }
 
 function listSceneEntries(file: SourceFile<Record<string, SceneSource>>): SceneEntry[] {
   const topicId = path.basename(file.path, ".yaml");
   return Object.entries(file.data).map(([id, scene]) => ({ id, topicId, scene, location: file.getLocation(id) }));
-}
-
-function listObjectEntries(
-  objectNames: Record<string, string>,
-  file: SourceFile<unknown>,
-  ...keyPath: string[]
-): ObjectEntry[] {
-  return Object.entries(objectNames).map(([id, objectName]) => ({
-    id,
-    objectName,
-    location: file.getLocation(...keyPath, id),
-  }));
 }

@@ -1,15 +1,14 @@
-import { createHash } from "node:crypto";
-
-import type { ContentError, SourceLocation } from "../content/content-error";
+import { type ContentError, getErrorMessage, type SourceLocation } from "../content/content-error";
+import { hashBytes } from "../content/hash";
+import type { PictureAssignment } from "../content/picture-assignments";
 import { listSceneDrawings } from "./compose-scene";
 import type { Drawing, DrawingLibrary } from "./drawing-library";
 import type { EdgeColors } from "./edge-colors";
-import { getErrorMessage } from "./errors";
 import { APP_ICON_RENDERERS } from "./render-app-icons";
 import { renderObject } from "./render-object";
 import { renderScene } from "./render-scene";
 import type { SceneSource } from "./source-schema";
-import type { ObjectEntry, PictureSources, SceneEntry } from "./sources";
+import type { PictureSources, SceneEntry } from "./sources";
 
 /** Part of every source hash. Increment it when a code change alters the rendered output. */
 const RENDERER_VERSION = 1;
@@ -42,7 +41,7 @@ export function listTargets(sources: PictureSources): { targets: Target[]; error
   for (const entry of sources.scenes) {
     addTargets(entry.location, () => [createSceneTarget(entry, library)]);
   }
-  const objectEntries = [...sources.topicIcons, ...sources.dictionaryIcons, ...sources.words];
+  const objectEntries = [...sources.topics, ...sources.dictTopics, ...sources.words];
   const entriesByObjectName = new Map(objectEntries.map((entry) => [entry.objectName, entry]));
   for (const entry of entriesByObjectName.values()) {
     addTargets(entry.location, () => [createObjectTarget(entry, library)]);
@@ -70,7 +69,7 @@ function createSceneTarget({ id, scene, location }: SceneEntry, library: Drawing
   };
 }
 
-function createObjectTarget({ objectName, location }: ObjectEntry, library: DrawingLibrary): Target {
+function createObjectTarget({ objectName, location }: PictureAssignment, library: DrawingLibrary): Target {
   const drawing = library.getDrawing("objects", objectName);
   const outputPath = `pictures/objects/${objectName}.webp`;
   return {
@@ -101,8 +100,5 @@ function createAppIconTargets(icon: Drawing, location: SourceLocation): Target[]
 
 function hashSources(drawings: Drawing[], scene?: SceneSource): string {
   const contents = drawings.map(({ viewBox, back, front }) => [viewBox, back, front]);
-  return createHash("sha256")
-    .update(JSON.stringify([RENDERER_VERSION, scene, contents]))
-    .digest("hex")
-    .slice(0, 16);
+  return hashBytes(JSON.stringify([RENDERER_VERSION, scene, contents])).slice(0, 16);
 }

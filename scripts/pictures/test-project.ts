@@ -2,8 +2,8 @@ import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
+import { writeOutputFiles } from "../content/files";
 import { buildPictures, type BuildSummary } from "./build-pictures";
-import { writeOutputFiles } from "./outputs";
 import { type PictureSources, readPictureSources } from "./sources";
 
 export function createSvg(markup: string, viewBox = "0 0 128 128"): string {

@@ -26,11 +26,12 @@ export async function buildClips(
 ): Promise<Map<string, Clip>> {
   mkdirSync(audioDirectory, { recursive: true });
   const cache = readClipCache(cacheFile, audioDirectory);
-  const toolchainHash = hashToolchain();
+  const synthesisHash = hashToolchain("synthesizer.ts", devDependencies["@echogarden/espeak-ng-emscripten"]);
+  const recordingHash = hashToolchain("wav.ts", devDependencies.wavefile);
   const jobs = [...requests].map(([name, request]) => ({
     name,
     request,
-    inputHash: hashBytes(toolchainHash + JSON.stringify(request)),
+    inputHash: hashBytes(("wavPath" in request ? recordingHash : synthesisHash) + JSON.stringify(request)),
   }));
 
   const uncachedJobs = jobs.filter(({ inputHash }) => !cache.has(inputHash));
@@ -68,10 +69,7 @@ async function fillCache(cache: ClipCache, requests: Map<string, ClipRequest>, a
 }
 
 /** Hashes the code and the library versions that determine a clip's bytes. */
-function hashToolchain(): string {
-  return [
-    hashFiles(["speech.ts", "synthesizer.ts", "wav.ts", "encoder.ts"].map((name) => path.join(__dirname, name))),
-    devDependencies["@echogarden/espeak-ng-emscripten"],
-    devDependencies["wasm-media-encoders"],
-  ].join();
+function hashToolchain(speechFileName: string, speechLibraryVersion: string): string {
+  const files = ["speech.ts", "encoder.ts", speechFileName].map((name) => path.join(__dirname, name));
+  return [hashFiles(files), speechLibraryVersion, devDependencies["wasm-media-encoders"]].join();
 }

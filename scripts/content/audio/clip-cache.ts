@@ -1,27 +1,27 @@
-import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import writeFileAtomic from "write-file-atomic";
+import { z } from "zod";
 
-import { formatKey } from "@/lib/pack/keys";
-
-import { hashBytes } from "../hash";
+import { readJsonFile, writeOutputFile } from "../files";
+import { isIntactFile } from "../hash";
 import type { Clip } from "./clip-requests";
 
 /** Maps the hash of a clip's inputs to the clip. */
 export type ClipCache = Map<string, Clip>;
 
-/** Reads `cacheFile`, without the entries whose file in `audioDirectory` is missing or does not match its key. */
+const clipSchema = z.object({ audioKey: z.string(), times: z.array(z.object({ startMs: z.int(), endMs: z.int() })) });
+const entriesSchema = z.array(z.tuple([z.string(), clipSchema]));
+
+/** Reads the entries of `cacheFile` whose clip in `audioDirectory` is intact. A missing or damaged cache is empty. */
 export function readClipCache(cacheFile: string, audioDirectory: string): ClipCache {
-  const entries = existsSync(cacheFile) ? (JSON.parse(readFileSync(cacheFile, "utf8")) as [string, Clip][]) : [];
-  return new Map(
-    entries.filter(([, { audioKey }]) => {
-      const clipFile = path.join(audioDirectory, audioKey);
-      return existsSync(clipFile) && formatKey(hashBytes(readFileSync(clipFile)), "mp3") === audioKey;
-    }),
-  );
+  try {
+    const entries = readJsonFile(cacheFile, entriesSchema);
+    return new Map(entries.filter(([, { audioKey }]) => isIntactFile(path.join(audioDirectory, audioKey))));
+  } catch {
+    return new Map();
+  }
 }
 
 export function writeClipCache(cacheFile: string, cache: ClipCache): void {
-  writeFileAtomic.sync(cacheFile, JSON.stringify([...cache]));
+  writeOutputFile(cacheFile, JSON.stringify([...cache]));
 }

@@ -1,7 +1,10 @@
 import { parse } from "csv-parse/sync";
 
+import { formatCount } from "@/lib/format";
 import { getWordForm, splitTokens } from "@/lib/georgian/tokens";
 import type { TimeSpan } from "@/lib/pack/schema";
+
+import { normalizeText } from "../source-schema";
 
 export interface LabelResult {
   times: TimeSpan[];
@@ -23,7 +26,7 @@ export function parseLabels(labelText: string, georgian: string, durationMs: num
   });
 
   if (labels.length !== forms.length) {
-    errors.push({ line: 1, message: `The file has ${labels.length} labels, but "${georgian}" has ${forms.length} words.` });
+    errors.push({ line: 1, message: `The file has ${formatCount(labels.length, "label")}, but "${georgian}" has ${formatCount(forms.length, "word")}.` });
   } else {
     labels.forEach(({ text, line }, index) => {
       if (text !== "" && getWordForm(text) !== forms[index]) {
@@ -42,9 +45,9 @@ function readLabels(labelText: string): Label[] {
     relax_column_count: true,
   });
   return rows.flatMap((cells, index) => {
-    const [start = "", end = "", text = ""] = cells.map((cell) => cell.trim());
+    const [start = "", end = "", text = ""] = cells.map(normalizeText);
     // Audacity writes a label's frequency range on a row of its own, which starts with a backslash.
-    const isLabelRow = start !== "" && start !== "\\";
+    const isLabelRow = start + end + text !== "" && start !== "\\";
     return isLabelRow ? [{ startMs: parseSeconds(start), endMs: parseSeconds(end), text, line: index + 1 }] : [];
   });
 }

@@ -4,20 +4,36 @@ import { WaveFile } from "wavefile";
 
 import { SAMPLE_RATE } from "./speech";
 
+const FORMAT_TAGS = { pcm: 1, float: 3, extensible: 0xfffe };
+
 /** The fields of `WaveFile.fmt` and `WaveFile.data` in use, which the library types as `object`. */
 interface WaveChunks {
-  fmt: { numChannels: number; sampleRate: number; byteRate: number };
-  data: { samples: Uint8Array };
+  fmt: { audioFormat: number; subformat: number[]; numChannels: number; sampleRate: number; byteRate: number };
+  data: { chunkSize: number; samples: Uint8Array };
 }
 
 function openWav(filePath: string): WaveFile & WaveChunks {
-  return new WaveFile(readFileSync(filePath)) as WaveFile & WaveChunks;
+  const wav = new WaveFile(readFileSync(filePath)) as WaveFile & WaveChunks;
+  const isExtensible = wav.fmt.audioFormat === FORMAT_TAGS.extensible;
+  const formatTag = isExtensible ? wav.fmt.subformat[0] : wav.fmt.audioFormat;
+  if (formatTag !== FORMAT_TAGS.pcm && formatTag !== FORMAT_TAGS.float) {
+    throw new Error(`Format tag ${formatTag} is compressed. Export it as PCM or float`);
+  }
+  if (wav.data.samples.length < wav.data.chunkSize) {
+    throw new Error(`It is truncated to ${wav.data.samples.length} of ${wav.data.chunkSize} data bytes`);
+  }
+  // The library ignores the subformat, and would read these samples as integers.
+  if (isExtensible && formatTag === FORMAT_TAGS.float) {
+    wav.fmt.audioFormat = formatTag;
+    wav.fromBuffer(wav.toBuffer());
+  }
+  return wav;
 }
 
-/** Throws if the file is not a WAV file. */
+/** Throws if the file is not a PCM or float WAV file. */
 export function readWavDurationMs(filePath: string): number {
   const { fmt, data } = openWav(filePath);
-  return Math.ceil((data.samples.length / fmt.byteRate) * 1000);
+  return Math.ceil((data.samples.length * 1000) / fmt.byteRate);
 }
 
 /** Reads a WAV file of any rate, depth and channel count as mono samples at `SAMPLE_RATE`. */

@@ -4,7 +4,10 @@ import { type ContentError, formatLocation } from "../content-error";
 import type { Located, Sources } from "../sources";
 
 /** Finds duplicate ids, phrases repeated within a situation and words entered twice. */
-export function checkDuplicates({ topics, situations, phrases, patterns, dictTopics, words }: Sources): ContentError[] {
+export function checkDuplicates({ topics, phrases, patterns, dictTopics, words }: Sources): ContentError[] {
+  const situations = topics.flatMap((topic) =>
+    topic.situations.map((id, index) => ({ id, getLocation: () => topic.getLocation("situations", index) })),
+  );
   // Phrases and words share one id space, because a recording's file name is the id alone.
   const idSpaces: Located<{ id: string }>[][] = [topics, situations, [...phrases, ...words], patterns, dictTopics];
   return [

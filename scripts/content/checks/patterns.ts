@@ -21,6 +21,9 @@ export function checkPatterns({ patterns, phrases }: Sources): ContentError[] {
         errors.push({ ...pattern.getLocation(fieldName), message: `A frame contains ${PATTERN_SLOT} exactly once.` });
       }
     }
+    if (pattern.ka.includes(PATTERN_SLOT) && findSlotIndex(pattern.ka) === -1) {
+      errors.push({ ...pattern.getLocation("ka"), message: `${PATTERN_SLOT} replaces a whole word, with its ending.` });
+    }
     if (fillers.filter((filler) => filler.pattern === pattern.id).length < MIN_FILLER_COUNT) {
       errors.push({
         ...pattern.getLocation("id"),
@@ -33,7 +36,7 @@ export function checkPatterns({ patterns, phrases }: Sources): ContentError[] {
     const pattern = patterns.find(({ id }) => id === filler.pattern);
     if (!pattern) {
       errors.push({ ...filler.getLocation("pattern"), message: `Unknown pattern "${filler.pattern}".` });
-    } else if (!matchesFrame(filler.ka, pattern.ka)) {
+    } else if (findSlotIndex(pattern.ka) !== -1 && !matchesFrame(filler.ka, pattern.ka)) {
       errors.push({
         ...filler.getLocation("ka"),
         message: `"${filler.ka}" differs from the frame "${pattern.ka}" outside its one-word slot.`,

@@ -1,7 +1,8 @@
 import { indexById } from "@/lib/collections";
 
 import type { ContentError } from "../content-error";
-import type { Located, PictureAssignments, Sources } from "../sources";
+import type { PictureAssignment } from "../picture-assignments";
+import type { Located, Sources } from "../sources";
 
 /** Checks that each topic and dictionary topic has a picture, and that each picture belongs to an entry. */
 export function checkPictureReferences({ topics, dictTopics, words, pictures }: Sources): ContentError[] {
@@ -14,15 +15,16 @@ export function checkPictureReferences({ topics, dictTopics, words, pictures }: 
   ];
 }
 
-function findEntriesWithoutPicture(entries: Located<{ id: string }>[], assignments: PictureAssignments): ContentError[] {
+function findEntriesWithoutPicture(entries: Located<{ id: string }>[], assignments: PictureAssignment[]): ContentError[] {
+  const assignmentsById = indexById(assignments);
   return entries
-    .filter(({ id }) => !assignments.has(id))
+    .filter(({ id }) => !assignmentsById.has(id))
     .map((entry) => ({ ...entry.getLocation("id"), message: `pictures/icons.yaml has no picture for "${entry.id}".` }));
 }
 
-function findUnknownIds(entries: { id: string }[], assignments: PictureAssignments): ContentError[] {
+function findUnknownIds(entries: { id: string }[], assignments: PictureAssignment[]): ContentError[] {
   const entriesById = indexById(entries);
-  return [...assignments]
-    .filter(([id]) => !entriesById.has(id))
-    .map(([id, assignment]) => ({ ...assignment.getLocation(), message: `Unknown id "${id}".` }));
+  return assignments
+    .filter(({ id }) => !entriesById.has(id))
+    .map(({ id, location }) => ({ ...location, message: `Unknown id "${id}".` }));
 }
