@@ -82,6 +82,7 @@
   forms:
     ვყოფილიყავით: may we be
     ყოფილიყოს: may it be; may there be
+    ყოფნა: being, to be
 - id: vtskhovrob
   ka: ვცხოვრობ
   en: I live
@@ -109,10 +110,6 @@
     ვიქნებით: we'll be
     იქნები: you'll be (familiar)
     იქნებით: you'll be (polite or plural)
-- id: iqvnen
-  ka: იყვნენ
-  en: they were; may they be
-  usage: The plural of both იყო (was) and იყოს (may it be). ნათელში იყვნენ, "may they be in light", is said of the dead.
 - id: iqo
   ka: იყო
   en: was
@@ -121,6 +118,7 @@
     ვიყავი: I was
     იყავი: be; you were (familiar)
     იყავით: be; you were (polite)
+    იყვნენ: they were; may they be
 - id: iqos
   ka: იყოს
   en: let it be
@@ -161,10 +159,6 @@
   usage: With ვერ it is the polite way to say that you can't make it, with no reason needed.
   forms:
     ვახერხებ: I manage
-- id: momivida
-  ka: მომივიდა
-  en: it happened to me
-  usage: Literally "it came to me", and used of messages as well as mishaps. შემთხვევით მომივიდა says you did not mean it.
 - id: momitsevs
   ka: მომიწევს
   en: I'll have to
@@ -236,10 +230,6 @@
   ka: უნდა
   en: must, have to, should
   usage: It never changes, and the next verb shows who must act. With a noun it means "wants" or "needs", as in რა თქმა უნდა (of course), literally "what saying does it need".
-- id: qopna
-  ka: ყოფნა
-  en: being, to be
-  usage: The noun that belongs to ვარ and არის, though it looks like neither. Hamlet's question in Georgian is ყოფნა, არყოფნა.
 - id: sheidzleba
   ka: შეიძლება
   en: it's possible; may

@@ -20,6 +20,10 @@
   ka: გულმკერდი
   en: chest
   usage: Joins გული (heart) and მკერდი (breast). It is the word a doctor uses for the whole chest.
+- id: daadzinet
+  ka: დააძინეთ
+  en: put them to sleep (polite)
+  usage: For getting a child off to sleep. Change one vowel and დაიძინეთ tells the listener to go to sleep.
 - id: ena
   ka: ენა
   en: tongue; language
@@ -36,10 +40,6 @@
   usage: For going to sleep rather than being asleep. With ვერ it is the usual complaint about sleepless nights.
   forms:
     დაიძინა: he or she went to sleep
-- id: vsuntkav
-  ka: ვსუნთქავ
-  en: I breathe
-  usage: "In an emergency put ვერ in front, not არ: ვერ ვსუნთქავ says that you are unable to breathe."
 - id: zurgi
   ka: ზურგი
   en: back
@@ -83,6 +83,10 @@
   forms:
     კბილის: of a tooth
     კბილს: tooth (as the object)
+- id: medzineba
+  ka: მეძინება
+  en: I'm sleepy
+  usage: The მე- and -ება express an urge that comes over you. Ask a friend or a child გეძინება?
 - id: mutseli
   ka: მუცელი
   en: stomach, belly
@@ -130,9 +134,10 @@
 - id: suntkavs
   ka: სუნთქავს
   en: he, she is breathing
-  usage: An emergency operator may ask this as a one-word question. Answer სუნთქავს for yes or არ სუნთქავს for no.
+  usage: An emergency operator may ask this as a one-word question; "no" is არ სუნთქავს. To say that you cannot breathe, use ვერ ვსუნთქავ.
   forms:
     სუნთქვა: breathing
+    ვსუნთქავ: I breathe
 - id: sdzinavs
   ka: სძინავს
   en: he or she is asleep

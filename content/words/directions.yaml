@@ -176,13 +176,6 @@
   ka: მარჯვნივ
   en: right, to the right
   usage: Means "on the right" as well. In directions people often say ხელმარჯვნივ, on the right hand.
-- id: mivide
-  ka: მივიდე
-  en: (that) I get to
-  usage: The verb for reaching a place. Ask the way with the place plus -მდე, followed by როგორ მივიდე.
-  forms:
-    მისვლა: getting there; to get there
-    მისვლას: to getting there
 - id: mimartuleba
   ka: მიმართულება
   en: direction
@@ -260,14 +253,11 @@
   usage: For "behind", put it after the "of" form, as in შენობის უკან. Its opposite is წინ.
   forms:
     უკანაც: back as well
+    უკნიდან: from behind
 - id: ukana
   ka: უკანა
   en: back, rear
   usage: Stands before a noun, as in უკანა კარი, whereas უკან says where. Its opposite is წინა.
-- id: uknidan
-  ka: უკნიდან
-  en: from behind
-  usage: Made from უკან, which loses its ა. From the front is წინიდან.
 - id: kveda
   ka: ქვედა
   en: lower, bottom
@@ -276,10 +266,6 @@
   ka: ქვემოთ
   en: down, below, downstairs
   usage: Serves both for being below and for going down. Its opposite, ზემოთ, sounds much like it, so listen to the start.
-- id: shenken
-  ka: შენკენ
-  en: your way, towards you (familiar)
-  usage: შენ plus -კენ (towards). In small talk it means "at your end".
 - id: sheukhviet
   ka: შეუხვიეთ
   en: turn (polite)

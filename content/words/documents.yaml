@@ -34,16 +34,6 @@
   usage: An official word. ბინადრობის ნებართვა is the permit and ბინადრობის მოწმობა the card that proves it.
   forms:
     ბინადრობის: of residence
-- id: gagzavna
-  ka: გაგზავნა
-  en: sending, to send
-  usage: The thing sent takes the "of" form, as in ღვინის გაგზავნა. Sending towards me or you is გამოგზავნა.
-  forms:
-    აგზავნით: you are sending (polite)
-- id: gagrdzeleba
-  ka: გაგრძელება
-  en: extension, continuing
-  usage: Built on გრძელი, long. It serves for extending a contract or a stay and for carrying on with a journey.
 - id: gavasachivro
   ka: გავასაჩივრო
   en: (how do I) appeal
@@ -83,12 +73,6 @@
   usage: The written request or complaint you hand to an office or the police. It is also a notice or small ad.
   forms:
     განცხადების: of a report, of an application
-- id: gaukmeba
-  ka: გაუქმება
-  en: cancellation, cancelling
-  usage: To cancel anything, put it in the -ის form and add გაუქმება მინდა, as with ჯავშნის (a booking) or შეკვეთის (an order).
-  forms:
-    გაუქმდა: it has been cancelled
 - id: gzavnili
   ka: გზავნილი
   en: shipment, postal item
@@ -109,10 +93,6 @@
   ka: დამოწმებული
   en: certified
   usage: Said of a copy or translation with an official stamp. With შე- in place of და-, შემოწმებული means only "checked".
-- id: dasadeklarirebeli
-  ka: დასადეკლარირებელი
-  en: to be declared
-  usage: The frame სა-…-ელი marks something still to be done. Once declared, goods are დეკლარირებული.
 - id: dasturi
   ka: დასტური
   en: confirmation
@@ -135,10 +115,9 @@
   ka: დეკლარირება
   en: declaring
   usage: "The thing declared comes first and ends in -ის: ამანათის დეკლარირება (declaring a parcel)."
-- id: deklarirebuli
-  ka: დეკლარირებული
-  en: declared
-  usage: Forwarding companies use it of a parcel whose contents and value you have entered.
+  forms:
+    დეკლარირებული: declared
+    დასადეკლარირებელი: to be declared
 - id: etapi
   ka: ეტაპი
   en: stage
@@ -454,11 +433,7 @@
     შევავსო: (that) I top up
     შეივსება: it will fill up
     შეივსო: it has been topped up
-- id: shevseba
-  ka: შევსება
-  en: filling in, topping up
-  usage: Used both for completing a form and for adding phone credit, ბალანსის შევსება.
-  forms:
+    შევსება: filling in, topping up
     შევსებაში: with filling in
 - id: shezghudva
   ka: შეზღუდვა

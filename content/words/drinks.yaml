@@ -10,10 +10,6 @@
   ka: არომატი
   en: aroma
   usage: Always a pleasant smell, and on packets a flavouring. The neutral word for any smell is სუნი.
-- id: askhamt
-  ka: ასხამთ
-  en: you pour (polite)
-  usage: What you pour onto takes -ზე, and what you pour into takes -ში. "Pour me some" is დამისხით.
 - id: bari-bar
   ka: ბარი
   en: bar
@@ -75,6 +71,7 @@
   forms:
     დაგისხათ: (shall I) pour you
     დამისხამთ: you'll pour me; (don't) pour me
+    ასხამთ: you pour (polite)
 - id: degustatsia
   ka: დეგუსტაცია
   en: tasting
@@ -92,11 +89,11 @@
 - id: vsvam
   ka: ვსვამ
   en: I drink
-  usage: Georgians drink their medicine, even tablets, so it also means "I take". The future is a different word, დავლევ.
-- id: ismeba
-  ka: ისმება
-  en: is drinkable
-  usage: Literally "it is drunk", the natural way to ask about water. The matching word for food is იჭმება.
+  usage: Georgians drink even their tablets, so it also means "I take"; the future is a different word, დავლევ. Ask ისმება? to learn if water is fit to drink.
+  forms:
+    სვამს: drinks
+    სვამენ: they drink
+    ისმება: is drinkable
 - id: kompoti
   ka: კომპოტი
   en: compote (fruit drink)
@@ -133,16 +130,18 @@
   ka: მინერალური
   en: mineral
   usage: Asking for მინერალური წყალი usually gets you a fizzy, rather salty water. Still water is უგაზო.
-- id: movsvam
-  ka: მოვსვამ
-  en: I'll take a sip
-  usage: მო- turns drinking into sipping, a way to join a toast without emptying the glass.
 - id: mosavali
   ka: მოსავალი
   en: harvest, crop; vintage
   usage: What the land yields, while the grape picking itself is რთველი. It loses its second ა in მოსავლის.
   forms:
     მოსავალია: the crop is; the vintage is
+- id: mosvit
+  ka: მოსვით
+  en: sip (polite)
+  usage: For taking a mouthful, whether of the broth from a khinkali or of wine at a toast. The ordinary "drink" is დალიეთ.
+  forms:
+    მოვსვამ: I'll take a sip
 - id: mtsklarte
   ka: მწკლარტე
   en: tannic; astringent
@@ -190,12 +189,6 @@
   ka: საწრუპი
   en: drinking straw
   usage: Literally a thing for sipping, from წრუპვა. It has nothing to do with straw in a field.
-- id: svams
-  ka: სვამს
-  en: drinks
-  usage: "With no drink named, it implies alcohol. The future and past use another root: დალევს, დალია."
-  forms:
-    სვამენ: they drink
 - id: siropi
   ka: სიროფი
   en: syrup
@@ -344,9 +337,3 @@
   ka: ჯინი
   en: gin
   usage: Ordered "with tonic", ჯინი ტონიკით. The same word is the genie of fairy tales.
-- id: jishi
-  ka: ჯიში
-  en: variety; breed
-  usage: Used for grapes and other plants as well as for dogs and horses.
-  forms:
-    ჯიშის: of a variety

@@ -34,10 +34,6 @@
   ka: გადავწყვეტთ
   en: we'll decide
   usage: The ე of the root turns to ი in the past, გადავწყვიტეთ (we decided).
-- id: gainteresebs
-  ka: გაინტერესებს
-  en: you're interested in (familiar)
-  usage: Literally "it interests you". Answer with მაინტერესებს, which also means "I wonder".
 - id: gaighimet
   ka: გაიღიმეთ
   en: smile (polite command)
@@ -66,10 +62,6 @@
   forms:
     გეწყინა: you were hurt, offended (familiar)
     მწყენია: I have taken offence
-- id: gvidgakhart
-  ka: გვიდგახართ
-  en: you stand (by us)
-  usage: Goes with გვერდში, "at the side", to mean giving support in hard times.
 - id: davighale
   ka: დავიღალე
   en: I'm tired
@@ -182,6 +174,8 @@
   ka: მაინტერესებს
   en: I'm interested in
   usage: Literally "it interests me", so the thing keeps its basic form. Before a question it means "I wonder".
+  forms:
+    გაინტერესებს: you're interested in (familiar)
 - id: manebivrebt
   ka: მანებივრებთ
   en: you're spoiling me (polite)
@@ -226,10 +220,6 @@
   usage: What you fear goes before it with -ის, as in ძაღლის მეშინია (I'm afraid of the dog).
   forms:
     გეშინიათ: you're afraid (polite)
-- id: medzineba
-  ka: მეძინება
-  en: I'm sleepy
-  usage: The მე- and -ება express an urge that comes over you. Ask a friend or a child გეძინება?
 - id: mivechvie
   ka: მივეჩვიე
   en: I got used to
@@ -394,10 +384,6 @@
   ka: შემოგევლე
   en: my darling
   usage: Roughly "may I circle round you", an offer to take your troubles on oneself. Older people say it to children and to anyone dear.
-- id: shinaurulad
-  ka: შინაურულად
-  en: at home, informally
-  usage: Means without ceremony, as among family. With თავს ვგრძნობ (I feel) it is a warm compliment to a host.
 - id: chagekhuto
   ka: ჩაგეხუტო
   en: let me hug you (familiar)

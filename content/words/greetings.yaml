@@ -44,6 +44,8 @@
     გაგიცანით: I met you (polite)
     გავიცანით: we met
     გაიცანი: meet (familiar)
+    გაცნობა: getting to know; meeting
+    გაცნობას: to getting acquainted
 - id: gaikhare
   ka: გაიხარე
   en: bless you; thank you (familiar)
@@ -152,6 +154,7 @@
     გქვიათ: you are called (polite)
     ჰქვია: he, she or it is called
     ჰქვიათ: they are called
+    ერქვა: was called
 - id: mshvidoba
   ka: მშვიდობა
   en: peace

@@ -1,7 +1,3 @@
-- id: agrovebs
-  ka: აგროვებს
-  en: collects, is collecting
-  usage: Related to გროვა, a heap. With ფულს it can mean either taking a collection or saving up.
 - id: avigheb
   ka: ავიღებ
   en: I'll take, I'll get
@@ -72,9 +68,11 @@
 - id: gaaukmet
   ka: გააუქმეთ
   en: cancel (polite)
-  usage: Sound both ა vowels and the უ separately. The cancel button in apps is გაუქმება.
+  usage: To cancel a booking or an order, say ჯავშნის or შეკვეთის and add გაუქმება მინდა. გაუქმება is also the cancel button in apps.
   forms:
     გააუქმოთ: (don't) cancel (polite)
+    გაუქმება: cancellation, cancelling
+    გაუქმდა: it has been cancelled
 - id: gaaghet
   ka: გააღეთ
   en: open (polite)
@@ -148,9 +146,10 @@
 - id: gavtekhot
   ka: გავტეხოთ
   en: let's break, crack
-  usage: For hard things such as eggs, nuts and plates. When a thing breaks by itself, the form is გატყდა.
+  usage: For hard things such as eggs, nuts and plates; when a thing breaks by itself, the form is გატყდა. ენის გასატეხი, a tongue-breaker, is a tongue-twister.
   forms:
     ტეხენ: they break
+    გასატეხი: for breaking
 - id: gaitane
   ka: გაიტანე
   en: take out (familiar)
@@ -214,24 +213,10 @@
     გახსნა: opening, to open
     გახსნიან: they'll open
     გახსნილია: it's open
-- id: daabrunet
-  ka: დააბრუნეთ
-  en: bring it back (polite)
-  usage: For returning a thing; going back yourself is დაბრუნდით. The present tense drops the opening და-.
-  forms:
-    აბრუნებთ: you're returning it (polite)
-    აბრუნებს: it gives back
-    დააბრუნოთ: (that) you return it
-    ვაბრუნებ: I'm returning it
-    დაბრუნება: returning; to return
 - id: daadet
   ka: დაადეთ
   en: put it on; tap (polite)
   usage: For laying one thing on top of another, such as a card on a reader. The double ა sets it apart from დადეთ (put it down).
-- id: daasrulet
-  ka: დაასრულეთ
-  en: finish, end (polite)
-  usage: Built on სრული, complete. It is a little more formal than დაამთავრეთ.
 - id: daaparet
   ka: დააფარეთ
   en: cover, lay over (polite)
@@ -261,6 +246,9 @@
     დაუმატოთ: add to it (polite, after "don't")
     ემატება: is added to it
     ვუმატებთ: we add to it
+    დამატება: adding, addition
+    დამატებული: added
+    დამატებულია: it has been added
 - id: davatsqo
   ka: დავაწყო
   en: shall I lay them
@@ -302,18 +290,20 @@
   usage: One verb for keeping hold of something and for catching it. Do not confuse it with დააჭირეთ (press).
   forms:
     დაგიჭერთ: I'll hold it for you
-- id: damateba
-  ka: დამატება
-  en: adding, addition
-  usage: Related to მეტი, more. It is the "Add" button in apps, and at table a second helping.
 - id: damibrunet
   ka: დამიბრუნეთ
   en: give me back (polite)
-  usage: The -მი- means "to me", and changes to -გი- for "to you". With ფული it asks for a refund.
+  usage: The -მი- means "to me", and with ფული the word asks for a refund. It is for returning a thing; going back yourself is დაბრუნდით.
   forms:
     დამიბრუნებთ: you'll give me back (polite)
     დაგიბრუნებთ: I'll, we'll give you back
     დაგიბრუნდებათ: it will be returned to you
+    დააბრუნეთ: bring it back (polite)
+    აბრუნებთ: you're returning it (polite)
+    აბრუნებს: it gives back
+    დააბრუნოთ: (that) you return it
+    ვაბრუნებ: I'm returning it
+    დაბრუნება: returning; to return
 - id: damivarda
   ka: დამივარდა
   en: I dropped; mine dropped
@@ -339,9 +329,10 @@
 - id: vabareb
   ka: ვაბარებ
   en: I'm handing in, checking in
-  usage: For putting something into another's care, such as luggage at the airport. With გამოცდას it means sitting an exam.
+  usage: For putting something into another's care, such as luggage at the airport. An exam is "handed in" too, so ჩავაბარე says that you passed.
   forms:
     აბარებთ: you're checking in (polite)
+    ჩავაბარე: I passed (an exam)
 - id: vagzavnit
   ka: ვაგზავნით
   en: we're sending
@@ -350,10 +341,16 @@
     გავგზავნოთ: (that) we send off
     გამოგგზავნათ: sent you here (polite)
     გამოვგზავნით: we'll send over
+    გაგზავნა: sending, to send
+    აგზავნით: you are sending (polite)
 - id: vagrovebt
   ka: ვაგროვებთ
   en: we're collecting
-  usage: For amassing money, points or stamps, and also for saving up. It is not used for collecting a parcel or a person.
+  usage: For amassing money, points or stamps, not for collecting a parcel or a person. A loyalty card is დაგროვების ბარათი.
+  forms:
+    აგროვებს: collects, is collecting
+    დაგროვება: collecting, saving up
+    დაგროვების: for collecting (points)
 - id: vetsdebi
   ka: ვეცდები
   en: I'll try, do my best
@@ -385,6 +382,17 @@
   forms:
     ვსარგებლობ: I use
     ისარგებლეთ: you used; use (polite)
+- id: iketeba
+  ka: იკეტება
+  en: it closes, locks
+  usage: The verb for closing times, paired with იღება, it opens. The request დაკეტეთ often implies turning the key, unlike დახურეთ.
+  forms:
+    ვიკეტებით: we're closing
+    ჩამეკეტა: it locked shut on me
+    დაკეტეთ: close, lock (polite)
+    დაკეტე: shut, lock (familiar)
+    ვკეტავთ: we lock
+    კეტავთ: you lock (polite)
 - id: iketseba
   ka: იკეცება
   en: it folds
@@ -526,13 +534,6 @@
   forms:
     ვცადოთ: let's try
     მიცდია: I have tried
-- id: ghebavt
-  ka: ღებავთ
-  en: you dye, paint (polite)
-  usage: For colouring hair, walls or Easter eggs. Painting a picture is ხატვა.
-  forms:
-    შევღებავთ: we'll dye
-    შეღებვა: dyeing, colouring
 - id: sheaertet
   ka: შეაერთეთ
   en: connect; plug in (polite)
@@ -548,6 +549,7 @@
     შევამოწმო: should I check; that I check
     შემიმოწმეთ: check for me (polite)
     შესამოწმებლად: to be checked, for checking
+    შემოწმება: check; test
 - id: shede
   ka: შედე
   en: put it inside (familiar)
@@ -592,14 +594,11 @@
     შეინახება: it will keep
     შემინახავთ: you'll keep for me (polite)
     შემინახეთ: keep for me (polite)
+    შესანახი: for storing, storage
 - id: shemovitan
   ka: შემოვიტან
   en: I'll bring in
   usage: შემო- is inwards to where the speaker is. Carrying something into another room is შევიტან.
-- id: shesanakhi
-  ka: შესანახი
-  en: for storing, storage
-  usage: What is stored comes first and ends in -ის, as in ბარგის შესანახი (left luggage).
 - id: chaagdet
   ka: ჩააგდეთ
   en: drop it in (polite)
@@ -643,21 +642,14 @@
   ka: ჩამიწყვეთ
   en: pack them for me (polite)
   usage: For putting several things into a bag or box. For a single thing, say ჩამიდეთ.
-- id: chamogakvt
-  ka: ჩამოგაქვთ
-  en: you bring in, import (polite)
-  usage: Looks like გაქვთ (you have), but with a direction in front the verb means "carry". ჩამო- is for arriving from another town or country.
 - id: chamogitanet
   ka: ჩამოგიტანეთ
   en: I brought you (from afar)
-  usage: ჩამო- shows that the thing came from another town or country, so it suits presents from home and shipped goods.
+  usage: ჩამო- shows that the thing came from another town or country. The present, ჩამოგაქვთ, shares its root with გაქვთ (you have).
   forms:
     ჩამოვიტანოთ: (that) we bring from elsewhere
     ჩამოტანა: shipping, bringing from abroad
-- id: chaudgat
-  ka: ჩაუდგათ
-  en: (that) you fit, implant
-  usage: For setting something inside a body or a device, such as a pet's microchip. The -უ- means "for him, her or it".
+    ჩამოგაქვთ: you bring in, import (polite)
 - id: chautsevt
   ka: ჩაუწევთ
   en: you'll turn it down (polite)

@@ -20,10 +20,6 @@
   ka: ავად
   en: ill
   usage: 'Used with "to be" or "to become": ავად ვარ, ავად გავხდი. For suddenly feeling unwell, say ცუდად ვარ.'
-- id: avitseri
-  ka: ავიცერი
-  en: I was vaccinated
-  usage: From აცრა (vaccination). A doctor may ask აცრილი ხართ (are you vaccinated).
 - id: aiv
   ka: აივ
   en: HIV
@@ -107,6 +103,7 @@
   usage: The disease takes -ზე (on) where English says "against", as in ტეტანუსზე აცრილი.
   forms:
     აცრილია: he, she or it is vaccinated
+    ავიცერი: I was vaccinated
 - id: binti
   ka: ბინტი
   en: bandage
@@ -146,10 +143,6 @@
   usage: From თხელი, thin. სისხლის გამათხელებელი is the everyday name for an anticoagulant.
   forms:
     გამათხელებელს: thinner (as the object)
-- id: gamisivda
-  ka: გამისივდა
-  en: has swollen (part of me)
-  usage: 'The body part is the subject and needs no "my": ფეხი გამისივდა. While the swelling is still growing, say მისივდება.'
 - id: gamoitsvios
   ka: გამოიწვიოს
   en: that it causes
@@ -432,6 +425,8 @@
   ka: მისივდება
   en: mine is swelling
   usage: Name the body part first, with no word for "my". Once it has swollen, say გამისივდა.
+  forms:
+    გამისივდა: has swollen (part of me)
 - id: mkurnaloba
   ka: მკურნალობა
   en: treatment
@@ -443,7 +438,10 @@
 - id: movitekhe
   ka: მოვიტეხე
   en: I broke (a bone)
-  usage: The ი after ვ shows that the limb is your own, so no word for "my" is needed.
+  usage: The ი after ვ shows that the limb is your own, so no word for "my" is needed. A broken bone is მოტეხილი, but a broken cup or screen is გატეხილი.
+  forms:
+    მოტეხილი: broken, fractured
+    მოტეხილია: it's broken
 - id: movitsamle
   ka: მოვიწამლე
   en: I've been poisoned
@@ -460,12 +458,6 @@
   ka: მომძვრა
   en: mine has come off
   usage: For something of yours that has worked loose, such as a dental crown or a heel. The second მ shows that it happened to you.
-- id: motekhili
-  ka: მოტეხილი
-  en: broken, fractured
-  usage: For bones and for parts that have snapped off. A broken cup or screen is გატეხილი.
-  forms:
-    მოტეხილია: it's broken
 - id: motekhiloba
   ka: მოტეხილობა
   en: fracture
@@ -701,10 +693,6 @@
   usage: Literally a squeezing together. Labour pains are also called სამშობიარო ტკივილები.
   forms:
     შეკუმშვები: contractions
-- id: shemotsmeba
-  ka: შემოწმება
-  en: check; test
-  usage: The thing checked goes first in its "of" form. It serves for eyesight, luggage and tickets alike.
 - id: sheteva
   ka: შეტევა
   en: attack
@@ -729,6 +717,10 @@
   usage: Mostly met in ჩასახვის საწინააღმდეგო, "against conception", the term for contraceptives.
   forms:
     ჩასახვის: of conception
+- id: chaudgat
+  ka: ჩაუდგათ
+  en: (that) you fit, implant
+  usage: For setting something inside a body or a device, such as a pet's microchip. The -უ- means "for him, her or it".
 - id: tseliakia
   ka: ცელიაკია
   en: coeliac disease

@@ -121,14 +121,6 @@
   usage: For rooms, tables and tickets. An appointment with a doctor or hairdresser uses ჩაწერა instead.
   forms:
     დაჯავშნა: booking, to book
-- id: daketet
-  ka: დაკეტეთ
-  en: close, lock (polite)
-  usage: Often implies turning the key. For simply pushing a door to, there is also დახურეთ.
-  forms:
-    დაკეტე: shut, lock (familiar)
-    ვკეტავთ: we lock
-    კეტავთ: you lock (polite)
 - id: dasuptaveba
   ka: დასუფთავება
   en: cleaning; rubbish collection

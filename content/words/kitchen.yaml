@@ -13,13 +13,6 @@
   ka: ავასხა
   en: (shall I) thread
   usage: "For stringing beads, or the nuts for churchkhela. The thread takes -ზე: ძაფზე."
-- id: amzadebt
-  ka: ამზადებთ
-  en: you cook, prepare (polite)
-  usage: Literally "you make ready". With მზადდება, the main ingredient takes -გან and an added one -ით.
-  forms:
-    მზადდება: is made, is cooked
-    მომზადებული: prepared, cooked
 - id: amovleba
   ka: ამოვლება
   en: dipping, to dip
@@ -51,9 +44,12 @@
 - id: gavsinjo
   ka: გავსინჯო
   en: (may I) taste, try
-  usage: Follows შეიძლება or მინდა. A doctor uses the same verb for examining a patient.
+  usage: Follows შეიძლება or მინდა, while a seller holding out a sample says გასინჯეთ. A doctor uses the same verb for examining a patient.
   forms:
     გავსინჯავ: I'll taste, try
+    გასინჯეთ: try, taste (polite)
+    გასინჯავთ: you'll taste (polite)
+    გასინჯე: try; you tried (familiar)
 - id: gazkura
   ka: გაზქურა
   en: gas cooker
@@ -80,13 +76,6 @@
   usage: '"Freshly baked" is ახალი გამომცხვარი, with the ordinary word for new.'
   forms:
     გამომცხვარია: it's baked
-- id: gasinjet
-  ka: გასინჯეთ
-  en: try, taste (polite)
-  usage: Market sellers say it as they hold out a sample. The same verb is used for a doctor examining a patient.
-  forms:
-    გასინჯავთ: you'll taste (polite)
-    გასინჯე: try; you tried (familiar)
 - id: gaqinuli
   ka: გაყინული
   en: frozen
@@ -123,12 +112,6 @@
   ka: დავნაყრდი
   en: I'm full
   usage: A past tense, "I have eaten my fill". It sounds more gracious at someone's table than the blunt გავძეხი.
-- id: damatebuli
-  ka: დამატებული
-  en: added
-  usage: Describes what has already been put in. An extra one that you ask for is დამატებითი.
-  forms:
-    დამატებულია: it has been added
 - id: dameghvara
   ka: დამეღვარა
   en: I spilt it
@@ -212,6 +195,7 @@
     ჭამის: of eating; eating (before "after")
     ჭამოთ: that you eat (polite)
     ჭამს: he, she or it eats
+    იჭმება: it is eaten
 - id: tepshi
   ka: თეფში
   en: plate
@@ -227,10 +211,6 @@
   ka: ისადილეთ
   en: have lunch (polite)
   usage: Made from სადილი, the main meal of the day, which is often eaten well into the afternoon.
-- id: ichmeba
-  ka: იჭმება
-  en: it is eaten
-  usage: Also means "it's edible", so ეს იჭმება? asks whether a thing can be eaten. The match for drinks is ისმება.
 - id: kerdzi
   ka: კერძი
   en: dish
@@ -305,6 +285,9 @@
     მოამზადეთ: get ready; you prepared (polite)
     მოგიმზადოთ: that I, we prepare for you (polite)
     მომიმზადეთ: prepare for me (polite)
+    ამზადებთ: you cook, prepare (polite)
+    მზადდება: is made, is cooked
+    მომზადებული: prepared, cooked
 - id: mogartvat
   ka: მოგართვათ
   en: (shall I) serve you
@@ -321,10 +304,6 @@
     მოჭერით: cut it off (polite)
     მოგიჭრათ: shall I cut off for you
     მოვაჭრა: shall I cut off from it
-- id: mosvit
-  ka: მოსვით
-  en: sip (polite)
-  usage: For taking a mouthful, such as the broth from a khinkali. The ordinary "drink" is დალიეთ.
 - id: mourie
   ka: მოურიე
   en: stir (familiar)
@@ -542,10 +521,6 @@
   ka: წასმული
   en: spread on, brushed on
   usage: Said of butter on bread, egg on pastry and cream on skin. The action is წასმა.
-- id: tsvrilad
-  ka: წვრილად
-  en: finely; thinly
-  usage: Recipes pair it with chopping, as in წვრილად დაჭრილი (finely chopped). Coarsely is მსხვილად.
 - id: churcheli
   ka: ჭურჭელი
   en: dishes; utensils

@@ -102,12 +102,6 @@
   ka: გოლი
   en: goal
   usage: Only the point scored, with the verb გაიტანა (scored). The goal with its posts is კარი, "door".
-- id: gulshematkivrob
-  ka: გულშემატკივრობ
-  en: you support (a team; familiar)
-  usage: From გულშემატკივარი (fan), someone whose heart aches along with you. The team ends in -ს.
-  forms:
-    გულშემატკივრობთ: you support (a team; polite)
 - id: gundi
   ka: გუნდი
   en: team
@@ -117,24 +111,20 @@
 - id: davisvenot
   ka: დავისვენოთ
   en: let's rest
-  usage: One verb covers a short break, a day off and a whole holiday.
+  usage: One verb covers a short break, a lie-down and a whole holiday. A day off is დასვენების დღე.
   forms:
     დავისვენეთ: we rested, had a holiday
     დავისვენო: (may I) rest, take time off
     დაისვენეთ: rest (polite)
     დასასვენებლად: for a holiday, to rest
+    დასვენება: rest; time off
+    დასვენების: of rest
 - id: damtsqebi
   ka: დამწყები
   en: beginner
   usage: It looks plural but is singular, so "beginners" is დამწყებები.
   forms:
     დამწყებებისთვის: for beginners
-- id: dasveneba
-  ka: დასვენება
-  en: rest; time off
-  usage: Covers both a lie-down and a holiday away. A day off is დასვენების დღე.
-  forms:
-    დასვენების: of rest
 - id: ekskursia
   ka: ექსკურსია
   en: guided tour, excursion
@@ -149,6 +139,9 @@
   ka: ვგულშემატკივრობ
   en: I support (a team)
   usage: From გულშემატკივარი (fan), someone whose heart aches along with you. The team takes -ს.
+  forms:
+    გულშემატკივრობ: you support (a team; familiar)
+    გულშემატკივრობთ: you support (a team; polite)
 - id: vepkhistqaosani
   ka: ვეფხისტყაოსანი
   en: The Knight in the Panther's Skin

@@ -102,6 +102,10 @@
   ka: ნუღარ
   en: don't any more
   usage: The form of ნუ (don't) for stopping something already under way. In statements, "no longer" is აღარ.
+- id: piradad
+  ka: პირადად
+  en: in person, personally
+  usage: Also introduces your own view, as in მე პირადად (I personally).
 - id: rogorts
   ka: როგორც
   en: as, like

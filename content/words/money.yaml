@@ -85,6 +85,11 @@
     ვიხდი: I'm paying
     ვიხდით: we're holding (an occasion); we pay
     უხდის: pays him or her
+    გადახდა: payment; paying
+    გადახდის: of payment
+    გადახდილი: paid
+    გადასახდელი: to be paid
+    გადასახდელია: it has to be paid
 - id: gadaritskhva
   ka: გადარიცხვა
   en: transfer (of money)
@@ -96,12 +101,6 @@
   forms:
     გადასახადები: taxes, bills
     გადასახადის: of the bill
-- id: gadasakhdeli
-  ka: გადასახდელი
-  en: to be paid
-  usage: Describes a sum that is still owed. Once settled it is გადახდილი.
-  forms:
-    გადასახდელია: it has to be paid
 - id: gadatsvla
   ka: გადაცვლა
   en: exchange, exchanging
@@ -109,16 +108,6 @@
   forms:
     გადავცვალო: (can) I change, exchange
     ცვლით: you're changing (polite)
-- id: gadakhda
-  ka: გადახდა
-  en: payment; paying
-  usage: The word to look for on a payment machine. გადახდა მინდა says that you are ready to pay.
-  forms:
-    გადახდის: of payment
-- id: gadakhdili
-  ka: გადახდილი
-  en: paid
-  usage: გადახდილი მაქვს, "I have it paid", is a firm way to say that you have already paid.
 - id: gadmogiritskhot
   ka: გადმოგირიცხოთ
   en: (may I) transfer to you
@@ -135,6 +124,7 @@
   usage: A card or a barcode is "passed through" in Georgian, even when it only touches the reader.
   forms:
     გატარდა: it went through
+    გატარებული: scanned, put through
 - id: gamikhviet
   ka: გამიხვიეთ
   en: wrap it for me (polite)
@@ -157,30 +147,6 @@
   usage: A product "has" one rather than being under it, so ask გარანტია აქვს?
   forms:
     გარანტიას: guarantee (as the object)
-- id: gasaqidi
-  ka: გასაყიდი
-  en: for sale, meant for selling
-  usage: An adjective, so it can stand before a noun, as in გასაყიდი ბინა (a flat for sale). A sign would say იყიდება.
-- id: gatarebuli
-  ka: გატარებული
-  en: scanned, put through
-  usage: On a receipt it describes an item that has been rung up. Said of meat, it means minced.
-- id: gaqiduli
-  ka: გაყიდული
-  en: sold
-  usage: The ending -ული shows that it is done. Compare გასაყიდი, which is still to be sold.
-  forms:
-    გაყიდულია: it's sold
-- id: dablokot
-  ka: დაბლოკოთ
-  en: (that) you block
-  usage: The form that follows გთხოვთ or შეგიძლიათ. The direct command is დაბლოკეთ.
-- id: dagroveba
-  ka: დაგროვება
-  en: collecting, saving up
-  usage: Cashiers ask for your დაგროვების ბარათი, the loyalty card on which points build up.
-  forms:
-    დაგროვების: for collecting (points)
 - id: davalianeba
   ka: დავალიანება
   en: arrears, unpaid balance
@@ -188,7 +154,9 @@
 - id: damebloka
   ka: დამებლოკა
   en: mine got blocked
-  usage: The -მე- shows that it happened to you without your meaning it. Name the card or phone first, with no word for "my".
+  usage: The -მე- shows that it happened without your meaning it, so the card or phone needs no "my". To have one blocked, say გთხოვთ, დაბლოკოთ.
+  forms:
+    დაბლოკოთ: (that) you block
 - id: dameritskha
   ka: დამერიცხა
   en: I was charged
@@ -291,6 +259,9 @@
     გაყიდვა: selling; we sell (on a rate board)
     ვყიდი: I'm selling
     ყიდით: you sell (polite)
+    გაყიდული: sold
+    გაყიდულია: it's sold
+    გასაყიდი: for sale, meant for selling
 - id: kalata
   ka: კალათა
   en: basket
@@ -370,12 +341,6 @@
   usage: In everyday speech coins are more often lumped together as ხურდა (change).
   forms:
     მონეტებს: coins (as the object)
-- id: nakiravebi
-  ka: ნაქირავები
-  en: rented, hired
-  usage: From ქირა (rent), and said of cars and flats alike. Despite its -ები it is not a plural.
-  forms:
-    ნაქირავებია: it's rented
 - id: naghdi
   ka: ნაღდი
   en: cash
@@ -522,16 +487,15 @@
   ka: ქირაობა
   en: hiring, renting
   usage: What the customer does; the owner's side is გაქირავება. The thing hired goes first with -ის, as in მანქანის ქირაობა.
+  forms:
+    ნაქირავები: rented, hired
+    ნაქირავებია: it's rented
 - id: ghirs
   ka: ღირს
   en: it costs; it's worth
   usage: The usual question is რა ღირს, literally "what does it cost". არ ღირს means "it isn't worth it".
   forms:
     ეღირება: it will cost
-- id: shedis
-  ka: შედის
-  en: is included; goes in
-  usage: Literally "enters". Use it for what a price covers (ფასში) and for what goes into a dish.
 - id: shekveta
   ka: შეკვეთა
   en: order, ordering
@@ -566,7 +530,7 @@
 - id: chamiritskhet
   ka: ჩამირიცხეთ
   en: top up for me (polite)
-  usage: For putting money on a phone, travel card or bank account, which takes -ზე. The same verb enrols someone in a school.
+  usage: For putting money on a phone, travel card or account, which takes -ზე; the street machine for it is ჩასარიცხი აპარატი. The same verb enrols a child in a school.
   forms:
     ირიცხება: it gets paid in
     ჩაგირიცხეთ: I've paid it into your account
@@ -576,6 +540,9 @@
     ჩამერიცხება: it will reach my account
     ჩამრიცხვია: it has reached my account
     ჩარიცხეთ: top up, pay in (polite)
+    ჩარიცხვა: top-up, paying in; enrolment
+    ჩარიცხვაში: with topping up
+    ჩასარიცხი: for topping up
 - id: chamiqlapa
   ka: ჩამიყლაპა
   en: it swallowed mine
@@ -584,16 +551,6 @@
   ka: ჩამომეჭრა
   en: I was charged
   usage: Literally "it was cut off from me". The card or account takes -დან.
-- id: charitskhva
-  ka: ჩარიცხვა
-  en: top-up, paying in; enrolment
-  usage: "The sum paid in, or the child enrolled, comes first with -ის: ათი ლარის ჩარიცხვა."
-  forms:
-    ჩარიცხვაში: with topping up
-- id: chasaritskhi
-  ka: ჩასარიცხი
-  en: for topping up
-  usage: ჩასარიცხი აპარატი is the street machine where people pay bills and top up phones and travel cards.
 - id: cheki
   ka: ჩეკი
   en: receipt

@@ -7,6 +7,7 @@
     ადის: it goes up
     ავიდე: (that) I go up
     ასვლა: going up; to go up
+    ახვალთ: you'll go up (polite)
 - id: avdget
   ka: ავდგეთ
   en: let's stand up, get up
@@ -25,21 +26,15 @@
   forms:
     ამოვა: it will come out, come up
     ამოვიდე: (that) I come up
-- id: amoval
-  ka: ამოვალ
-  en: I'll come up
-  usage: ამო- means upwards, towards the speaker or the listener. Going up anywhere else is ავალ.
-- id: akhvalt
-  ka: ახვალთ
-  en: you'll go up (polite)
-  usage: The ა- means upwards, on foot or by car. ვერ ახვალთ warns that you won't make it up.
+    ამოვალ: I'll come up
 - id: gaagrdzelet
   ka: გააგრძელეთ
   en: carry on, continue (polite)
-  usage: Literally "lengthen", from გრძელი (long). With გზა it means to go on your way.
+  usage: Literally "lengthen", from გრძელი (long). With გზა it means to go on your way, and with a contract or a stay, to extend it.
   forms:
     გავაგრძელებ: I'll carry on
     გავაგრძელო: (that) I carry on
+    გაგრძელება: extension, continuing
 - id: gadabrundit
   ka: გადაბრუნდით
   en: turn over (polite)
@@ -56,14 +51,8 @@
     გადავდივარ: I'm crossing, moving, passing over
     გადასვლას: crossing (as the object)
     გადასვლაში: with crossing
-- id: gadaval
-  ka: გადავალ
-  en: I'll cross
-  usage: გადა- means across, and what you cross takes -ზე. It is also the verb for moving house.
-- id: gadakhvalt
-  ka: გადახვალთ
-  en: you'll cross, go off (polite)
-  usage: With -ზე it means crossing a street or a bridge, and with -დან leaving a road or a track.
+    გადავალ: I'll cross
+    გადახვალთ: you'll cross, go off (polite)
 - id: gadis
   ka: გადის
   en: leaves; goes out
@@ -74,6 +63,8 @@
     გადით: go out; set off (polite or plural)
     გავიდნენ: (that) they get out
     გასვლა: going out; checking out
+    გავალ: I'll go out
+    გავალთ: we'll leave, set off
 - id: gadmovide
   ka: გადმოვიდე
   en: (that) I get out
@@ -81,12 +72,6 @@
   forms:
     გადმოდის: gets out (of a car)
     გადმოსვლა: moving in; coming over
-- id: gaval
-  ka: გავალ
-  en: I'll go out
-  usage: გა- means out and away, so drivers use this verb for setting off.
-  forms:
-    გავალთ: we'll leave, set off
 - id: gavbrundebit
   ka: გავბრუნდებით
   en: we'll turn back
@@ -138,22 +123,13 @@
   forms:
     გამოდი: come out; come round (familiar)
     გამოვიდა: it came out
-- id: gamoval
-  ka: გამოვალ
-  en: I'll come out
-  usage: Say it to someone waiting outside, since the მო shows that you are heading their way.
+    გამოვალ: I'll come out
+    გამოსულა: has come out
+    გამოხვალ: you'll come out (familiar)
 - id: gamomqevit
   ka: გამომყევით
   en: follow me (polite)
   usage: The მ before ყ means "me". It is what you hear when someone would rather walk you there than explain the way.
-- id: gamosula
-  ka: გამოსულა
-  en: has come out
-  usage: The form used after ჯერ არ, not yet. For a plain "came out", say გამოვიდა.
-- id: gamokhval
-  ka: გამოხვალ
-  en: you'll come out (familiar)
-  usage: Also used for leaving home or work on your way to the speaker. "I'll come out" is გამოვალ.
 - id: gacherdit
   ka: გაჩერდით
   en: stop, stay still (polite)
@@ -193,6 +169,10 @@
   usage: Tells people to take up a position somewhere. Rising from a seat is ადექით.
   forms:
     დავდგე: (that) I stand
+- id: dadis
+  ka: დადის
+  en: runs; goes regularly
+  usage: For repeated journeys, such as a bus service or a child going to school. A single trip under way is მიდის.
 - id: davbrundebi
   ka: დავბრუნდები
   en: I'll come back
@@ -208,17 +188,15 @@
   ka: დავეშვათ
   en: let's land, descend
   usage: For coming down from a height, whether by paraglider, on skis or on foot.
-- id: davskhdet
-  ka: დავსხდეთ
-  en: (may we) sit down
-  usage: Sitting has one root for one person and another for several. On your own, ask შეიძლება დავჯდე?
 - id: davjde
   ka: დავჯდე
-  en: that I sit down
-  usage: Also used for getting into a car. The most courteous way to offer a seat is დაბრძანდით.
+  en: (may) I sit down
+  usage: Sitting has one root for one person (დავჯდე) and another for several (დავსხდეთ). Both also serve for getting into a car.
   forms:
     დავჯდები: I'll sit
     დაჯექით: sit down, get in (polite)
+    დავსხდეთ: (may we) sit down
+    დასხედით: sit down (to several)
 - id: damkhvdeba
   ka: დამხვდება
   en: someone will meet me
@@ -237,10 +215,6 @@
     ვრჩები: I'm staying
     რჩებით: you're staying (polite)
     დავრჩი: I stayed
-- id: daskhedit
-  ka: დასხედით
-  en: sit down (to several)
-  usage: Sitting has a separate root for more than one person. A driver uses it to tell passengers to get in.
 - id: datsekit
   ka: დაწექით
   en: lie down (polite)
@@ -248,41 +222,38 @@
 - id: vdgavar
   ka: ვდგავარ
   en: I'm standing
-  usage: 'Vehicles "stand" too, when parked or stuck in traffic. The past has a different stem: ვიდექი.'
+  usage: 'Vehicles "stand" too, when parked or stuck, and with გვერდში the verb means standing by someone. The past has a different stem: ვიდექი.'
   forms:
     დგას: stands; is parked
     დგახართ: you're standing (polite)
     ვიდექი: I was standing
     ვიდექით: we were standing, stuck
     დგომა: standing; parking
+    გვიდგახართ: you stand (by us)
 - id: vmogzaurob
   ka: ვმოგზაურობ
   en: I'm travelling
   usage: For touring and seeing places. Simply riding as a passenger is ვმგზავრობ.
   forms:
     ვმოგზაურობთ: we're travelling
-- id: vmjdarvar
-  ka: ვმჯდარვარ
-  en: I have sat, ridden
-  usage: The form of ვზივარ (I'm sitting) used after არასდროს (never). To sit on a horse is the everyday way to speak of riding one.
 - id: zis
   ka: ზის
   en: is sitting
-  usage: Describes someone already seated, and "I am sitting" is ვზივარ. To ask someone to sit down, say დაჯექით or დაბრძანდით.
+  usage: Describes someone already seated, and changes its root in the past, იჯდა. Driving is sitting at the wheel, and riding is sitting on a horse.
+  forms:
+    იჯდა: he or she was sitting
+    მჯდარხართ: you have sat, ridden (polite)
+    ვმჯდარვარ: I have sat, ridden
 - id: iaret
   ka: იარეთ
   en: go; keep going (polite)
-  usage: About how you move rather than where you end up, on foot or by car. It pairs with პირდაპირ (straight on) and ნელა (slowly).
+  usage: About how you move rather than where you end up, so it pairs with პირდაპირ (straight on) and ნელა (slowly). Add ფეხით if you mean on foot.
+  forms:
+    სიარული: walking; getting about
 - id: irbinet
   ka: ირბინეთ
   en: run (polite)
   usage: This is the act of running itself. To tell someone to run away, say გაიქეცით.
-- id: ijda
-  ka: იჯდა
-  en: he or she was sitting
-  usage: Driving is sitting at the wheel, and riding is sitting on a horse. The present has a different root, ზის.
-  forms:
-    მჯდარხართ: you have sat, ridden (polite)
 - id: mibrdzandit
   ka: მიბრძანდით
   en: please go; go ahead
@@ -294,10 +265,6 @@
   forms:
     მიგაცილო: shall I walk you there (familiar)
     მიმაცილებთ: you'll walk me there (polite)
-- id: mivalt
-  ka: მივალთ
-  en: we'll get there
-  usage: მი- points to a place away from both speakers. If you are heading to the listener, say მოვალთ.
 - id: mivaghtsev
   ka: მივაღწევ
   en: I'll reach, make it
@@ -312,16 +279,20 @@
     მიდიხართ: you're going, leaving (polite)
     მიდი: go on (familiar)
     მიდით: go (polite)
+- id: mivide
+  ka: მივიდე
+  en: (that) I get to
+  usage: The verb for reaching a place. Ask the way with the place plus -მდე, followed by როგორ მივიდე.
+  forms:
+    მისვლა: getting there; to get there
+    მისვლას: to getting there
+    მივალთ: we'll get there
+    მიხვალთ: you'll get there (polite)
+    მიხვალ: you'll get there (familiar)
 - id: miitsiet
   ka: მიიწიეთ
   en: move up (polite)
   usage: Asks someone to shift along a seat or a bus aisle. Sound the ი twice after the მ.
-- id: mikhvalt
-  ka: მიხვალთ
-  en: you'll get there (polite)
-  usage: The მი- points to a place away from the speaker. ახლოს ნუ მიხვალთ means "don't go near".
-  forms:
-    მიხვალ: you'll get there (familiar)
 - id: mobruneba
   ka: მობრუნება
   en: turning round
@@ -343,18 +314,12 @@
     მოვიდეს: (that) he, she comes
     მოსვლა: coming; to come
     მოსვლამდე: before coming
-- id: mova
-  ka: მოვა
-  en: he, she, it will come
-  usage: The future of მოდის. Electricity and water also "come" when they are back after a cut.
-- id: moval
-  ka: მოვალ
-  en: I'll come
-  usage: ვერ მოვალ means that you can't come, while არ მოვალ is a refusal. The present is მოვდივარ.
-  forms:
+    მოვა: he, she, it will come
+    მოვალ: I'll come
     მოვალთ: we'll come
     მოვლენ: they'll come
     მოსულა: has come
+    მოხვალთ: you'll come (polite)
 - id: moiqvanet
   ka: მოიყვანეთ
   en: bring someone (polite)
@@ -370,10 +335,6 @@
   usage: Traffic in the sense of vehicles on the move. Once they stop it is საცობი, a jam.
   forms:
     მოძრაობას: movement (as the object); to the traffic
-- id: mokhvalt
-  ka: მოხვალთ
-  en: you'll come (polite)
-  usage: The მო- means towards the speaker. The answer is მოვალ (I'll come), without the ხ that marks "you".
 - id: mokhvdit
   ka: მოხვდით
   en: you've ended up (polite)
@@ -384,18 +345,22 @@
   ka: ნამყოფი
   en: been (to a place)
   usage: Add ვარ or ხარ to talk about places visited, as in ბათუმში ვარ ნამყოფი (I've been to Batumi).
-- id: siaruli
-  ka: სიარული
-  en: walking; getting about
-  usage: Covers driving around as well as walking. Add ფეხით to make it clear you mean on foot.
 - id: shebrdzandit
   ka: შებრძანდით
   en: please go in
   usage: Said by someone who is outside with you. From inside, they would say შემობრძანდით.
-- id: sheva
-  ka: შევა
-  en: he or she will go in
-  usage: The შე- means "into", and the place takes -ში. It is also the verb for a child starting school.
+- id: shedis
+  ka: შედის
+  en: goes in; is included
+  usage: The შე- means "into", and the place takes -ში. The verb also covers logging in, what a price includes (ფასში) and what goes into a dish.
+  forms:
+    შესვლა: entry; going in
+    შევიდე: (that) I go in
+    შევდივარ: I go in; I log in
+    შედით: go in (polite)
+    შევა: he or she will go in
+    შეხვალთ: you'll go in (polite)
+    შეხვიდეთ: that you go in; (after არ) don't go in
 - id: shemishvebt
   ka: შემიშვებთ
   en: you'll let me in (polite)
@@ -416,28 +381,11 @@
   forms:
     შემოდი: come in (familiar)
     შემოსვლამდე: before coming in
-- id: shemova
-  ka: შემოვა
-  en: he or she will come in
-  usage: The მო shows movement towards you or the speaker. Without it, შევა means going into some other place.
+    შემოვა: he or she will come in
 - id: shemovuarot
   ka: შემოვუაროთ
   en: let's go round it
   usage: "For skirting an obstacle, which takes the dative: ტბას შემოვუაროთ (let's go round the lake)."
-- id: shesvla
-  ka: შესვლა
-  en: entry; going in
-  usage: The place entered takes -ში. It is also the word for logging in to an app.
-  forms:
-    შევიდე: (that) I go in
-    შევდივარ: I go in; I log in
-    შედით: go in (polite)
-- id: shekhvalt
-  ka: შეხვალთ
-  en: you'll go in (polite)
-  usage: The შე- means inwards, and the place takes -ში. ვერ შეხვალთ tells you that you can't go in.
-  forms:
-    შეხვიდეთ: that you go in; (after არ) don't go in
 - id: chadit
   ka: ჩადით
   en: go down; get off (polite)
@@ -450,14 +398,9 @@
     ჩადიხართ: you're getting off (polite)
     ჩასვლა: getting off; to get off
     ჩასვლისას: on getting off
-- id: chava
-  ka: ჩავა
-  en: it will get there
-  usage: Literally "it will go down", but used for reaching any other town or country. Of a passenger it also means getting off.
-- id: chavalt
-  ka: ჩავალთ
-  en: we'll arrive, go down
-  usage: ჩა- means down, but it is also the usual prefix for reaching another town or village.
+    ჩავა: it will get there
+    ჩავალთ: we'll arrive, go down
+    ჩახვიდეთ: that you get off (polite)
 - id: chavdge
   ka: ჩავდგე
   en: (that) I get in line
@@ -466,16 +409,6 @@
   ka: ჩამობრძანდით
   en: please come down
   usage: The courteous version of ჩამოდით. It also invites someone to visit from another town or country.
-- id: chamova
-  ka: ჩამოვა
-  en: it will arrive here
-  usage: For a person or a thing coming from another town or country. Someone coming from across town is just მოვა.
-- id: chamoval
-  ka: ჩამოვალ
-  en: I'll come down, arrive
-  usage: One verb for coming downstairs, getting out of a vehicle and arriving from another town.
-  forms:
-    ჩამოვალთ: we'll come down, arrive
 - id: chamovedi
   ka: ჩამოვედი
   en: I arrived; I came down
@@ -485,19 +418,12 @@
     ჩამოვდივარ: I'm coming down
     ჩამოდის: it comes down
     ჩამოსვლაში: with getting down
-- id: chamokhvedit
-  ka: ჩამოხვედით
-  en: you arrived (polite)
-  usage: For arriving from another town or country. The same verb means coming downstairs.
-  forms:
+    ჩამოხვედით: you arrived (polite)
     ჩამოხვედი: you arrived (familiar)
     ჩამოხვალთ: you'll arrive; you'll come down (polite)
-- id: tsaval
-  ka: წავალ
-  en: I'll go, leave
-  usage: წა- stresses setting off. The present, "I'm going", looks quite different, მივდივარ.
-  forms:
-    წავალთ: we'll go, leave
+    ჩამოვალ: I'll come down, arrive
+    ჩამოვალთ: we'll come down, arrive
+    ჩამოვა: it will arrive here
 - id: tsavidet
   ka: წავიდეთ
   en: let's go
@@ -513,14 +439,15 @@
     წასვლას: going (as the object)
     წასვლის: of leaving
     წასვლისას: on leaving
+    წავალ: I'll go, leave
+    წავალთ: we'll go, leave
+    წახვიდეთ: that you go, leave (polite)
+    წახვალთ: you'll go; (after ნუ) don't go
+    წასული: gone, away
 - id: tsaiktse
   ka: წაიქცე
   en: fall over (familiar)
   usage: Follows არ in the warning called to children. It is for toppling from your feet, not for falling from a height.
-- id: tsamo
-  ka: წამო
-  en: come on (familiar)
-  usage: A clipped form of წამოდი (come along), for friends and children only.
 - id: tsamobrdzandit
   ka: წამობრძანდით
   en: please come with me
@@ -537,25 +464,12 @@
   usage: Asks someone to set off with you, while მოდი calls them over. It is often clipped to წამო.
   forms:
     წამოვიდეთ: (that) we come along
+    წამო: come on (familiar)
+    წამოხვალ: you'll come along (familiar)
+    წამოხვედით: you set out, came away (polite)
 - id: tsamoviqvano
   ka: წამოვიყვანო
   en: (may) I bring someone along
   usage: For a friend, a child or a dog who comes with you. With უკან (back) the verb asks a driver for the return trip.
   forms:
     წამოგვიყვანთ: you'll bring us (polite)
-- id: tsamokhval
-  ka: წამოხვალ
-  en: you'll come along (familiar)
-  usage: The წამო- means setting off with or towards the speaker. As a question it is the usual way to invite a friend along.
-  forms:
-    წამოხვედით: you set out, came away (polite)
-- id: tsasuli
-  ka: წასული
-  en: gone, away
-  usage: Used with "to be". If someone is out or has left town, you will hear წასულია.
-- id: tsakhvidet
-  ka: წახვიდეთ
-  en: that you go, leave (polite)
-  usage: Follows უნდა for "you must go" and არ for "don't go". The plain command is წადით.
-  forms:
-    წახვალთ: you'll go; (after ნუ) don't go

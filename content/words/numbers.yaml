@@ -473,16 +473,13 @@
   ka: რვაასი
   en: eight hundred
   usage: "რვა plus ასი, with both ა sounds kept. The final ი drops when another number follows: რვაას ათი."
-- id: sakmarisad
-  ka: საკმარისად
-  en: enough, sufficiently
-  usage: Comes before the word it describes, unlike English "warmly enough".
 - id: sakmarisi
   ka: საკმარისი
   en: enough
   usage: Say საკმარისია to stop someone pouring or serving. The shorter კმარა is more abrupt.
   forms:
     საკმარისია: it's enough
+    საკმარისად: enough, sufficiently
 - id: samasi
   ka: სამასი
   en: three hundred
@@ -515,6 +512,10 @@
   ka: სანტიმეტრი
   en: centimetre
   usage: Begins with "san", not "sen". On labels it is shortened to სმ.
+- id: sigrdze
+  ka: სიგრძე
+  en: length
+  usage: Made from გრძელი (long) with სი-…-ე, like სიმაღლე (height) from მაღალი.
 - id: simaghle
   ka: სიმაღლე
   en: height, altitude
@@ -546,6 +547,14 @@
   forms:
     შვიდ: seven (before a noun with an ending)
     შვიდის: of seven
+- id: chaeteva
+  ka: ჩაეტევა
+  en: it will fit in
+  usage: About having enough room, with the space in -ში. For clothes that fit, use მომერგო.
+  forms:
+    ეტევა: fits in
+    შეეტევა: it will fit inside
+    ჩავეტევით: we'll fit in
 - id: chvidmeti
   ka: ჩვიდმეტი
   en: seventeen

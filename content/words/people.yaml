@@ -102,12 +102,6 @@
   usage: Literally "making appear". ბავშვის გაჩენა is the everyday phrase, while მშობიარობა is the labour itself.
   forms:
     გაჩენას: having (a baby, as the object)
-- id: gatsnoba
-  ka: გაცნობა
-  en: getting to know; meeting
-  usage: Only for meeting someone for the first time. A meeting with people you already know is შეხვედრა.
-  forms:
-    გაცნობას: to getting acquainted
 - id: gvari
   ka: გვარი
   en: surname
@@ -148,10 +142,6 @@
   usage: "For giving a name. The child takes -ს and the name stays as it is: ბავშვს ანა დავარქვით."
   forms:
     დავარქვით: we named
-- id: daadzinet
-  ka: დააძინეთ
-  en: put them to sleep (polite)
-  usage: For getting a child off to sleep. Change one vowel and დაიძინეთ tells the listener to go to sleep.
 - id: dabadeba
   ka: დაბადება
   en: birth
@@ -239,10 +229,6 @@
   usage: Shows whose child it is, not whether it is a boy or a girl. A brother's child is ძმისშვილი.
   forms:
     დისშვილია: is a sister's child
-- id: erkva
-  ka: ერქვა
-  en: was called
-  usage: "The past of ჰქვია. The person or place that bore the name takes -ს: ქუჩას რა ერქვა?"
 - id: vazhi
   ka: ვაჟი
   en: son, young man
@@ -430,10 +416,6 @@
   ka: პარტნიორი
   en: partner
   usage: Used in business, in games and, rather formally, of a couple. A boyfriend or girlfriend is usually შეყვარებული.
-- id: piradad
-  ka: პირადად
-  en: in person, personally
-  usage: Also introduces your own view, as in მე პირადად (I personally).
 - id: rdzali
   ka: რძალი
   en: daughter-in-law; brother's wife

@@ -33,29 +33,24 @@
   usage: A fortress with churches above the Zhinvali reservoir, a usual stop between Tbilisi and Kazbegi.
   forms:
     ანანურთან: at, by Ananuri
-- id: anbani
-  ka: ანბანი
-  en: alphabet
-  usage: Named after its first two letters, ან and ბან. The modern Georgian one has 33 letters.
 - id: argo
   ka: არგო
   en: Argo
   usage: Batumi's cable car is named after the ship in which Jason sailed to Colchis for the Golden Fleece.
   forms:
     არგოს: of the Argo
-- id: aso
-  ka: ასო
-  en: letter (of the alphabet)
-  usage: In a password, დიდი ასო is a capital and პატარა ასო lower case. A letter you post is წერილი.
-  forms:
-    ასოები: letters
-    ასოებით: in letters
 - id: apkhazeti
   ka: აფხაზეთი
   en: Abkhazia
   usage: The region on the Black Sea in the north-west. Many Georgians were driven from it in the war of 1992 to 1993, so speak of it with care.
   forms:
     აფხაზეთიდან: from Abkhazia
+- id: akauri
+  ka: აქაური
+  en: local, from here
+  usage: Built on აქ (here), and said of people and things alike. The matching question is სადაური (from where).
+  forms:
+    აქაურ: local (before a noun with an ending)
 - id: achara
   ka: აჭარა
   en: Adjara
@@ -100,10 +95,12 @@
   usage: Begins with a hard g, as in "get". A German person is გერმანელი.
   forms:
     გერმანიიდან: from Germany
-- id: germanulad
-  ka: გერმანულად
-  en: in German
-  usage: The form to use with verbs of speaking. With ვიცი, I know, the language is გერმანული.
+- id: germanuli
+  ka: გერმანული
+  en: German
+  usage: You know გერმანული but speak გერმანულად. A German person is გერმანელი.
+  forms:
+    გერმანულად: in German
 - id: gori
   ka: გორი
   en: Gori
@@ -128,10 +125,12 @@
   forms:
     დიდუბეში: to, in Didube
     დიდუბიდან: from Didube
-- id: espanurad
-  ka: ესპანურად
-  en: in Spanish
-  usage: From ესპანური, the language; Spain is ესპანეთი. All of them begin with ე, as in Spanish itself.
+- id: espanuri
+  ka: ესპანური
+  en: Spanish
+  usage: Spain is ესპანეთი and a Spaniard ესპანელი. All of them begin with ე, as in Spanish itself.
+  forms:
+    ესპანურად: in Spanish
 - id: vake
   ka: ვაკე
   en: Vake
@@ -344,10 +343,12 @@
   usage: "An industrial city south-east of Tbilisi. Take care with taxi drivers: რუსთაველი is the avenue in the capital."
   forms:
     რუსთავში: to, in Rustavi
-- id: rusulad
-  ka: რუსულად
-  en: in Russian
-  usage: From რუსული, the language. The country is რუსეთი and a person რუსი.
+- id: rusuli
+  ka: რუსული
+  en: Russian
+  usage: For the language and for things. The country is რუსეთი and a person რუსი.
+  forms:
+    რუსულად: in Russian
 - id: saburtalo
   ka: საბურთალო
   en: Saburtalo
@@ -494,10 +495,12 @@
   usage: For things such as cards, firms and currency. A foreign person is უცხოელი.
   forms:
     უცხოურ: foreign (before a noun with an ending)
-- id: prangulad
-  ka: ფრანგულად
-  en: in French
+- id: pranguli
+  ka: ფრანგული
+  en: French
   usage: From ფრანგი, a French person. France itself is საფრანგეთი.
+  forms:
+    ფრანგულად: in French
 - id: kartveli
   ka: ქართველი
   en: Georgian (person)

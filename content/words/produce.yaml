@@ -280,3 +280,9 @@
   ka: ხურმა
   en: persimmon
   usage: An orange fruit of late autumn, also hung on strings to dry. The kind with brown flesh is called კარალიოკი.
+- id: jishi
+  ka: ჯიში
+  en: variety; breed
+  usage: Used for grapes and other plants as well as for dogs and horses.
+  forms:
+    ჯიშის: of a variety

@@ -62,6 +62,7 @@
   usage: Stands right before the verb. Whom is ვის and whose is ვისი.
   forms:
     ვის: whom, to whom; whose
+    ვისთვის: for whom
 - id: vinme
   ka: ვინმე
   en: anyone, someone
@@ -73,10 +74,6 @@
   ka: ვინც
   en: who, whoever
   usage: Adding -ც turns the question ვინ into a link, as in "those who". It never asks a question itself.
-- id: vistvis
-  ka: ვისთვის
-  en: for whom
-  usage: "Answer with the same ending: ჩემთვის, for me, or დედისთვის, for mother."
 - id: visi
   ka: ვისი
   en: whose
@@ -120,10 +117,6 @@
   forms:
     იმავე: the same (before a noun with an ending)
     იგივეა: it's the same
-- id: imat
-  ka: იმათ
-  en: those, to those
-  usage: Points more firmly than მათ (them). Toasts follow it with ვინც for "to those who".
 - id: is
   ka: ის
   en: that; he, she, it
@@ -133,9 +126,10 @@
 - id: isini
   ka: ისინი
   en: they; them
-  usage: Only the nominative looks like this. The other cases are built on მათ.
+  usage: Only the nominative looks like this. The other cases are built on მათ, or on იმათ, which points more firmly.
   forms:
     მათ: them; their
+    იმათ: those, to those
 - id: mati
   ka: მათი
   en: their
@@ -167,6 +161,7 @@
     რისგან: from what
     რისთვის: what for
     რისი: of what; what kind of
+    რითი: with what, by what
 - id: rava
   ka: რავა
   en: how (casual)
@@ -208,10 +203,6 @@
   usage: Joins two parts of a sentence and never asks a question by itself. After a length of time it means "since".
   forms:
     რასაც: that, which (as the object)
-- id: riti
-  ka: რითი
-  en: with what, by what
-  usage: A spoken variant of რით. It asks about a tool, a way of paying or a means of transport.
 - id: rogor
   ka: როგორ
   en: how
@@ -222,20 +213,14 @@
   usage: Asks for a description of a thing or person, while როგორ asks how something is done.
   forms:
     როგორია: what is it like
-- id: rodemde
-  ka: როდემდე
-  en: until when, by when
-  usage: "The answer takes the same -მდე ending: ხვალამდე, until tomorrow."
-- id: rodidan
-  ka: როდიდან
-  en: from when, since when
-  usage: "Asks for a starting point, past or future. Answer with -დან: ორშაბათიდან, from Monday."
 - id: rodis
   ka: როდის
   en: when
   usage: For questions, placed right before the verb. The "when" that joins two clauses is როცა.
   forms:
     როდისთვის: for when
+    როდიდან: from when, since when
+    როდემდე: until when, by when
 - id: romeli
   ka: რომელი
   en: which
@@ -312,6 +297,7 @@
     შენით: of you (familiar, with "proud")
     შენთან: with you; at your place
     შენც: you too
+    შენკენ: your way, towards you (familiar)
 - id: sheni
   ka: შენი
   en: your (familiar)
@@ -338,11 +324,7 @@
   forms:
     ჩვენთან: with us; where we live
     ჩვენთვის: for us
-- id: chvengan
-  ka: ჩვენგან
-  en: from us
-  usage: '"From" is -გან with people and -დან with places. A restaurant may say ეს ჩვენგან when something is on the house.'
-  forms:
+    ჩვენგან: from us
     ჩვენგანაა: it's from us
 - id: chveni
   ka: ჩვენი

@@ -117,10 +117,6 @@
   ka: თავისუფლად
   en: freely, easily
   usage: As a reply it means "go right ahead", and with speaking a language it means fluently.
-- id: tbilad
-  ka: თბილად
-  en: warmly
-  usage: Suits both a welcome and clothing. Parents say თბილად ჩაიცვი, wrap up warm.
 - id: tbili
   ka: თბილი
   en: warm
@@ -128,6 +124,7 @@
   forms:
     თბილ: warm (before a noun with an ending)
     თბილია: it's warm
+    თბილად: warmly
 - id: tetri-white
   ka: თეთრი
   en: white
@@ -154,16 +151,13 @@
   ka: კერძო
   en: private
   usage: Means privately owned or run, and კერძო სახლი is a house rather than a flat. Personal matters are პირადი.
-- id: lamazad
-  ka: ლამაზად
-  en: beautifully
-  usage: Praises how someone dances, writes or speaks, and can also mean neatly.
 - id: lamazi
   ka: ლამაზი
   en: beautiful
   usage: For people, places and things. To admire something, say რა ლამაზია, how beautiful it is.
   forms:
     ლამაზ: beautiful (before a noun with an ending)
+    ლამაზად: beautifully
 - id: lurji
   ka: ლურჯი
   en: blue, dark blue
@@ -205,11 +199,9 @@
 - id: mokle
   ka: მოკლე
   en: short
-  usage: For length and time, as the opposite of გრძელი. A short person is დაბალი, "low".
-- id: mokled
-  ka: მოკლედ
-  en: short, briefly
-  usage: Tells a barber how to cut. At the start of a sentence it means "in short" or "anyway".
+  usage: For length and time; a short person is დაბალი, "low". მოკლედ tells a barber how to cut, and opens a sentence as "in short".
+  forms:
+    მოკლედ: short, briefly
 - id: msgavsi
   ka: მსგავსი
   en: similar, alike
@@ -366,10 +358,6 @@
   usage: The opposite of მშრალი (dry). For "I got wet", use the verb დავსველდი.
   forms:
     სველია: it's wet
-- id: sigrdze
-  ka: სიგრძე
-  en: length
-  usage: Made from გრძელი (long) with სი-…-ე, like სიმაღლე (height) from მაღალი.
 - id: simpatiuri
   ka: სიმპათიური
   en: handsome, good-looking
@@ -388,10 +376,6 @@
   ka: სუფთა
   en: clean; pure
   usage: "Before a material it means unmixed: სუფთა ბამბა, pure cotton. Fresh air is სუფთა ჰაერი."
-- id: stsorad
-  ka: სწორად
-  en: correctly
-  usage: Its opposite is არასწორად. With one vowel changed, სწორედ means "precisely".
 - id: stsori
   ka: სწორი
   en: right; correct
@@ -399,6 +383,7 @@
   forms:
     სწორ: right (before a noun with an ending)
     სწორია: that's right
+    სწორად: correctly
 - id: stsrapad
   ka: სწრაფად
   en: quickly; fast
@@ -491,14 +476,10 @@
   usage: Literally "worth noticing", much like the English remarkable.
   forms:
     შესანიშნავად: wonderfully
-- id: chaeteva
-  ka: ჩაეტევა
-  en: it will fit in
-  usage: About having enough room, with the space in -ში. For clothes that fit, use მომერგო.
-  forms:
-    ეტევა: fits in
-    შეეტევა: it will fit inside
-    ჩავეტევით: we'll fit in
+- id: shinaurulad
+  ka: შინაურულად
+  en: at home, informally
+  usage: Means without ceremony, as among family. With თავს ვგრძნობ (I feel) it is a warm compliment to a host.
 - id: chveulebrivi
   ka: ჩვეულებრივი
   en: ordinary, plain
@@ -553,6 +534,8 @@
   ka: წვრილი
   en: thin; small
   usage: Thin like a thread, or small like print and banknotes. A thin slice or fabric is თხელი.
+  forms:
+    წვრილად: finely; thinly
 - id: tsiteli
   ka: წითელი
   en: red

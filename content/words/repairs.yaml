@@ -202,6 +202,13 @@
   ka: ქარხნული
   en: factory-made
   usage: From ქარხანა (factory). ქარხნული წუნი is a manufacturing fault, and ქარხნული ღვინო is commercial wine as opposed to home-made.
+- id: ghebavt
+  ka: ღებავთ
+  en: you dye, paint (polite)
+  usage: For colouring hair, walls or Easter eggs. Painting a picture is ხატვა.
+  forms:
+    შევღებავთ: we'll dye
+    შეღებვა: dyeing, colouring
 - id: sheketeba
   ka: შეკეთება
   en: repair, to fix

@@ -43,9 +43,14 @@
 - id: gamoudzakhet
   ka: გამოუძახეთ
   en: call, send for (polite)
-  usage: The service you are calling takes -ს, as in სასწრაფოს გამოუძახეთ. Simply phoning someone is დაურეკეთ.
+  usage: For having an ambulance, a doctor or a taxi come; simply phoning is დაურეკეთ. The service takes -ს (სასწრაფოს გამოუძახეთ), but not in ტაქსი გამომიძახეთ.
   forms:
     გამოვუძახო: shall I call, send for
+    გამომიძახეთ: call, order for me (polite)
+    გამოვიძახე: I called, ordered
+    გამოვიძახებ: I'll call, send for
+    გამოიძახეთ: you ordered; call (polite)
+    გამოძახება: calling out, sending for
 - id: gamkurdes
   ka: გამქურდეს
   en: I've been robbed

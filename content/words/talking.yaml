@@ -17,6 +17,17 @@
   usage: The root means to untie. With გა- in place of ა- it becomes გამიხსენით (open it for me).
   forms:
     ამიხსენი: explain to me (familiar)
+- id: anbani
+  ka: ანბანი
+  en: alphabet
+  usage: Named after its first two letters, ან and ბან. The modern Georgian one has 33 letters.
+- id: aso
+  ka: ასო
+  en: letter (of the alphabet)
+  usage: In a password, დიდი ასო is a capital and პატარა ასო lower case. A letter you post is წერილი.
+  forms:
+    ასოები: letters
+    ასოებით: in letters
 - id: atseria
   ka: აწერია
   en: it's written on it
@@ -89,10 +100,6 @@
   usage: გასაგებია is the everyday "I see" or "got it". The opposite is გაუგებარი.
   forms:
     გასაგებია: I see; it's clear
-- id: gasatekhi
-  ka: გასატეხი
-  en: for breaking
-  usage: ენის გასატეხი, a thing for breaking the tongue, is a tongue-twister.
 - id: gatsqvetinebt
   ka: გაწყვეტინებთ
   en: I'm interrupting you (polite)
@@ -125,6 +132,7 @@
     უსმენ: you listen to (familiar)
     მოვუსმინოთ: let's listen to
     მომისმინე: listen to me (familiar)
+    მოსმენა: listening, to listen
 - id: giknevt
   ka: გიქნევთ
   en: I'm waving at you (polite)
@@ -238,10 +246,6 @@
   ka: ინფორმაცია
   en: information
   usage: The sign over a help desk. An enquiry office or phone line may also be called ცნობარი.
-- id: ismis
-  ka: ისმის
-  en: is heard, can be heard
-  usage: Names no listener, so it suits a bad phone line. რა ისმის? asks what the news is.
 - id: kamati
   ka: კამათი
   en: argument, arguing
@@ -293,9 +297,11 @@
 - id: mesmis
   ka: მესმის
   en: I understand; I hear
-  usage: 'The person heard or understood is named with a possessive: მესმის შენი, literally "I hear yours".'
+  usage: 'The person heard or understood is named with a possessive: მესმის შენი, literally "I hear yours". ისმის names no listener, so it suits a bad phone line.'
   forms:
     გესმით: you hear, understand (polite)
+    ისმის: is heard, can be heard
+    მსმენია: I have heard
 - id: meghadavebi
   ka: მეღადავები
   en: you're kidding me (slang)
@@ -339,26 +345,12 @@
   ka: მომიყევი
   en: tell me about it (familiar)
   usage: Asks for a whole story, where მითხარი asks for one fact. The subject takes -ზე, as in ოჯახზე (about the family).
-- id: mosaqoli
-  ka: მოსაყოლი
-  en: to tell, to be told
-  usage: Related to მომიყევი (tell me about it). With მაქვს it means that you have news saved up.
-- id: mosmena
-  ka: მოსმენა
-  en: listening, to listen
-  usage: The act of listening. Without მო- it is სმენა, the sense of hearing.
+  forms:
+    მოსაყოლი: to tell, to be told
 - id: mpasukhob
   ka: მპასუხობ
   en: you answer me (familiar)
   usage: From პასუხი (answer), with მ- for "me". Of someone who is not picking up the phone, say არ პასუხობს.
-- id: msmenia
-  ka: მსმენია
-  en: I have heard
-  usage: For things you have heard of at some time, with the topic in -ზე. არ მსმენია is "I've never heard of it".
-- id: nanakhi
-  ka: ნანახი
-  en: seen
-  usage: Works with "have" much as in English. ნანახი მაქვს means "I've seen it".
 - id: nakhet
   ka: ნახეთ
   en: look; you saw (polite)
@@ -376,6 +368,7 @@
     ნახვა: seeing, to see
     ნახვას: seeing (as what takes time)
     სანახავად: in order to see
+    ნანახი: seen
 - id: nishnavs
   ka: ნიშნავს
   en: it means

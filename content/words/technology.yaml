@@ -307,9 +307,10 @@
 - id: mogivida
   ka: მოგივიდა
   en: you received (familiar)
-  usage: Literally "it came to you", so the message or code is the subject.
+  usage: 'Literally "it came to you", so the message or code is the subject. Mishaps come too: შემთხვევით მომივიდა says you did not mean it.'
   forms:
     მოგივათ: you'll receive (polite)
+    მომივიდა: it happened to me
 - id: momtseret
   ka: მომწერეთ
   en: text, write to me (polite)
@@ -429,15 +430,6 @@
   usage: The standard word on phones and from offices. An SMS is in full მოკლე ტექსტური შეტყობინება.
   forms:
     შეტყობინებით: by message
-- id: chavtsero
-  ka: ჩავწერო
-  en: that I record, enter
-  usage: Literally "write in". It serves for recording sound, typing into a phone and adding a line to a document.
-  forms:
-    ჩაგიწერ: I'll record for you (familiar)
-    ჩავწეროთ: let's write it in
-    ჩამიწერეთ: type it in for me (polite)
-    ჩაწეროთ: that you type in (polite)
 - id: chartet
   ka: ჩართეთ
   en: switch on (polite)

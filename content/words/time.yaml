@@ -103,6 +103,13 @@
   ka: გუშინწინ
   en: day before yesterday
   usage: გუშინ (yesterday) with წინ (before). Two days ahead is ზეგ.
+- id: daasrulet
+  ka: დაასრულეთ
+  en: finish, end (polite)
+  usage: Built on სრული, complete. It is a little more formal than დაამთავრეთ.
+  forms:
+    დასრულებული: finished, completed
+    დასრულებულია: it has finished
 - id: dabneleba
   ka: დაბნელება
   en: getting dark
@@ -124,6 +131,7 @@
     დაამთავრებთ: you'll finish (polite)
     დაგვიმთავრებია: we have finished
     ვამთავრებ: I'm finishing, graduating
+    მთავრდება: it ends
 - id: daitsadet
   ka: დაიცადეთ
   en: wait (polite)
@@ -131,26 +139,12 @@
   forms:
     დავიცადო: (may) I wait
     დაიცადოთ: (can) you wait (polite)
-- id: daitsqet
-  ka: დაიწყეთ
-  en: start (polite)
-  usage: For a person starting something, while an event starts with იწყება. What you start with takes -ით.
-  forms:
-    დაწყება: starting, to start
-    დავიწყო: shall I start
-    დავიწყოთ: let's start
 - id: damdegi
   ka: დამდეგი
   en: coming (of a holiday)
   usage: Added to greetings in the days just before a feast, above all New Year and Christmas.
   forms:
     დამდეგ: coming (before a noun in -ს)
-- id: dasrulebuli
-  ka: დასრულებული
-  en: finished, completed
-  usage: Typical of announcements and screens. In conversation people more often say დამთავრდა, it's over.
-  forms:
-    დასრულებულია: it has finished
 - id: daghameba
   ka: დაღამება
   en: nightfall
@@ -205,6 +199,7 @@
     დღით: for, by (so many) days
     დღის: of a day, of days; in the afternoon
     დღისთვის: for the day
+    დღისით: in the daytime
 - id: dghevandeli
   ka: დღევანდელი
   en: today's
@@ -219,10 +214,6 @@
   forms:
     დღესვე: this very day
     დღეიდან: from today
-- id: dghisit
-  ka: დღისით
-  en: in the daytime
-  usage: The opposite of ღამით (at night). Do not confuse it with დღით, which counts days.
 - id: dghiurad
   ka: დღიურად
   en: by the day
@@ -291,10 +282,13 @@
 - id: igvianebs
   ka: იგვიანებს
   en: is running late
-  usage: "The usual verb for a delayed train or flight. The length of the delay takes -ით: ათი წუთით."
+  usage: 'The usual verb for a delayed train or flight, with the delay in -ით: ათი წუთით. Of yourself say მაგვიანდება, literally "it is getting late for me".'
   forms:
     დაიგვიანა: it was late
     ვიგვიანებთ: we're running late
+    მაგვიანდება: I'm running late
+    დამაგვიანდა: I was late; I missed it
+    დამიგვიანდა: mine is late
 - id: ivlisi
   ka: ივლისი
   en: July
@@ -317,12 +311,16 @@
 - id: itsqeba
   ka: იწყება
   en: it starts
-  usage: For an event that begins, with the time in -ზე. When a symptom starts, the verb shows whose it is, as in დამეწყო.
+  usage: An event begins with იწყება, and a person is told to start with დაიწყეთ. When a symptom starts, the verb shows whose it is, as in დამეწყო.
   forms:
     გეწყებათ: it starts for you (polite)
     დაგეწყოთ: it started for you (polite)
     დაეწყო: it started for him or her
     დამეწყო: it started for me, I've started having
+    დაიწყეთ: start (polite)
+    დაწყება: starting, to start
+    დავიწყო: shall I start
+    დავიწყოთ: let's start
 - id: kvira-sunday
   ka: კვირა
   en: Sunday
@@ -338,13 +336,6 @@
     კვირაში: in a week; per week
     კვირით: for a week, for (so many) weeks
     კვირის: of a week, of (so many) weeks
-- id: magviandeba
-  ka: მაგვიანდება
-  en: I'm running late
-  usage: 'Literally "it is getting late for me". What you are late for takes -ზე: რეისზე, მატარებელზე.'
-  forms:
-    დამაგვიანდა: I was late; I missed it
-    დამიგვიანდა: mine is late
 - id: mazeg
   ka: მაზეგ
   en: three days from today
@@ -383,10 +374,6 @@
   usage: Built on ჩქარა (quickly). Hosts ask სად გეჩქარებათ, literally "where are you hurrying to", when a guest tries to leave.
   forms:
     გეჩქარებათ: you're in a hurry (polite)
-- id: mtavrdeba
-  ka: მთავრდება
-  en: it ends
-  usage: The partner of იწყება, it begins. "It's over" is დამთავრდა.
 - id: mogvianebit
   ka: მოგვიანებით
   en: later
@@ -408,6 +395,10 @@
   forms:
     მომავალ: next (before a noun with an ending)
     მომავალია: is the future
+- id: morchebit
+  ka: მორჩებით
+  en: you'll finish (polite)
+  usage: A conversational verb for being done with a task, which takes -ს. მოვრჩი is "I'm done".
 - id: mtsalia
   ka: მცალია
   en: I'm free, I have time
@@ -592,11 +583,16 @@
     შუაღამის: of midnight (before შემდეგ, "after")
 - id: chamtseret
   ka: ჩამწერეთ
-  en: book me in (polite)
-  usage: Literally "write me in". The person you will see takes -თან and the service takes -ზე.
+  en: book me in, write me in (polite)
+  usage: The person you will see takes -თან and the service takes -ზე. The same verb serves for recording sound and for typing something into a phone.
   forms:
     ჩაწერა: booking an appointment
     ჩაწერილი: booked in
+    ჩავწერო: that I record, enter
+    ჩაგიწერ: I'll record for you (familiar)
+    ჩავწეროთ: let's write it in
+    ჩამიწერეთ: type it in for me (polite)
+    ჩაწეროთ: that you type in (polite)
 - id: chveulebriv
   ka: ჩვეულებრივ
   en: usually, generally

@@ -8,12 +8,6 @@
   ka: ადაპტირებული
   en: accessible, adapted
   usage: The usual word for a toilet, room or bus fitted for wheelchair users.
-- id: akauri
-  ka: აქაური
-  en: local, from here
-  usage: Built on აქ (here), and said of people and things alike. The matching question is სადაური (from where).
-  forms:
-    აქაურ: local (before a noun with an ending)
 - id: baghi
   ka: ბაღი
   en: garden; kindergarten
@@ -60,13 +54,6 @@
   usage: Any large public room. A waiting room is მოსაცდელი დარბაზი and a gym სპორტული დარბაზი.
   forms:
     დარბაზში: in the hall
-- id: iketeba
-  ka: იკეტება
-  en: it closes, shuts
-  usage: The verb for closing times, paired with იღება, it opens. It is also used of shutting off water or gas.
-  forms:
-    ვიკეტებით: we're closing
-    ჩამეკეტა: it locked shut on me
 - id: korpusi
   ka: კორპუსი
   en: block of flats
@@ -134,6 +121,15 @@
   usage: Built on სახლი, house. Its final ე drops before -ის.
   forms:
     სასახლის: of the palace
+- id: tualeti
+  ka: ტუალეტი
+  en: toilet
+  usage: Perfectly polite to say aloud. Signs may use the more formal საპირფარეშო.
+  forms:
+    ტუალეტთან: at, by a toilet
+    ტუალეტით: toilet (with "to use")
+    ტუალეტის: of, for the toilet
+    ტუალეტში: to, in the toilet
 - id: ubani
   ka: უბანი
   en: neighbourhood

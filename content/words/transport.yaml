@@ -160,15 +160,6 @@
   usage: Literally "you'll take me along", so it suits a driver who is going that way already. To a taxi driver say წამიყვანთ.
   forms:
     გაგვიყოლებთ: you'll give us a lift (polite)
-- id: gamomidzakhet
-  ka: გამომიძახეთ
-  en: call, order for me (polite)
-  usage: For having a taxi or a doctor come to you. "For me" is already in the verb, so leave out ჩემთვის.
-  forms:
-    გამოვიძახე: I called, ordered
-    გამოვიძახებ: I'll call, send for
-    გამოიძახეთ: you ordered; call (polite)
-    გამოძახება: calling out, sending for
 - id: gamtsilebeli
   ka: გამცილებელი
   en: attendant, conductor
@@ -205,10 +196,6 @@
     გზაშია: is on the way
     გზებზე: on the roads
     გზით: by a road, way
-- id: dadis
-  ka: დადის
-  en: runs; goes regularly
-  usage: For repeated journeys, such as a bus service or a child going to school. A single trip under way is მიდის.
 - id: dameshva
   ka: დამეშვა
   en: it went flat on me
@@ -620,10 +607,6 @@
   usage: Literally many people sitting down inside. A boarding pass is ჩასხდომის ბარათი.
   forms:
     ჩასხდომის: of boarding
-- id: chakhvidet
-  ka: ჩახვიდეთ
-  en: that you get off (polite)
-  usage: Literally "go down". The same verb is used for going downstairs and for reaching another town.
 - id: chemodani
   ka: ჩემოდანი
   en: suitcase

@@ -25,10 +25,7 @@
     გარეცხვა: washing, a wash
     გარეცხოთ: (that) you wash
     ირეცხება: it gets washed; it flushes
-- id: gasaretskhi
-  ka: გასარეცხი
-  en: needing a wash
-  usage: Describes clothes or dishes still waiting to be washed. Once done, they are გარეცხილი.
+    გასარეცხი: needing a wash
 - id: gashreba
   ka: გაშრება
   en: it will dry
@@ -158,15 +155,6 @@
   ka: ტილო
   en: cloth
   usage: Around the house it is a rag for wiping tables or floors. It is also linen fabric and a painter's canvas.
-- id: tualeti
-  ka: ტუალეტი
-  en: toilet
-  usage: Perfectly polite to say aloud. Signs may use the more formal საპირფარეშო.
-  forms:
-    ტუალეტთან: at, by a toilet
-    ტუალეტით: toilet (with "to use")
-    ტუალეტის: of, for the toilet
-    ტუალეტში: to, in the toilet
 - id: uto
   ka: უთო
   en: iron (for clothes)

@@ -4,10 +4,6 @@
   usage: In flat-hunting it means an estate agent, informally also მაკლერი. The გ is hard.
   forms:
     აგენტს: to the agent
-- id: astsavlit
-  ka: ასწავლით
-  en: you teach (polite)
-  usage: Both the pupil and the subject take -ს. Do not confuse it with სწავლობთ (you study).
 - id: biznesi
   ka: ბიზნესი
   en: business
@@ -64,19 +60,13 @@
   ka: ეწევით
   en: you engage in (polite)
   usage: It has this formal sense with საქმიანობას (activity). Asked on its own, ეწევით? means "do you smoke?"
-- id: vmushaob
-  ka: ვმუშაობ
-  en: I work
-  usage: The job you work as ends in -ად, as in ექიმად ვმუშაობ (I work as a doctor). Shops also "work" when they are open.
-  forms:
-    ვიმუშაო: that I work
-    ვმუშაობთ: we work; we're open
 - id: vstsavlob
   ka: ვსწავლობ
   en: I study, I'm learning
   usage: "One verb serves for studying and learning. The past and future add an ი: ვისწავლე, I learnt, and ვისწავლი, I will learn."
   forms:
     ისწავლე: you learnt (familiar)
+    სწავლობ: you study (familiar)
 - id: tavmjdomare
   ka: თავმჯდომარე
   en: chairperson
@@ -150,10 +140,11 @@
 - id: mastsavlet
   ka: მასწავლეთ
   en: teach me (polite)
-  usage: 'Also used to ask directions: გზა მასწავლეთ is literally "teach me the way".'
+  usage: 'Also used to ask directions: გზა მასწავლეთ is literally "teach me the way". Do not confuse ასწავლით (you teach) with სწავლობთ (you study).'
   forms:
     მასწავლე: teach me (familiar)
     მასწავლით: you'll teach me (polite)
+    ასწავლით: you teach (polite)
 - id: menejeri
   ka: მენეჯერი
   en: manager
@@ -176,17 +167,16 @@
   usage: You are "in" one, with -ში. It implies that your employer sent you.
   forms:
     მივლინებაში: on a business trip
-- id: morchebit
-  ka: მორჩებით
-  en: you'll finish (polite)
-  usage: A conversational verb for being done with a task, which takes -ს. მოვრჩი is "I'm done".
 - id: mushaobs
   ka: მუშაობს
-  en: it works; it's open
-  usage: Said of people, machines and opening hours alike. Name anything and add არ მუშაობს to report that it is out of order.
+  en: works; is open
+  usage: "Said of people, machines and opening hours alike, so არ მუშაობს reports anything out of order. The job you work as ends in -ად: ექიმად ვმუშაობ."
   forms:
     მუშაობ: you work (familiar)
     მუშაობთ: you work; you're open (polite)
+    ვმუშაობ: I work
+    ვიმუშაო: that I work
+    ვმუშაობთ: we work; we're open
 - id: opisi
   ka: ოფისი
   en: office
@@ -261,10 +251,6 @@
   forms:
     სტუდენტებისთვის: for students
     სტუდენტის: student's
-- id: stsavlob
-  ka: სწავლობ
-  en: you study (familiar)
-  usage: Covers both studying at a school and learning a skill. Add -თ for someone you address politely.
 - id: universiteti
   ka: უნივერსიტეტი
   en: university
@@ -297,10 +283,6 @@
   ka: შრომითი
   en: employment, labour (adjective)
   usage: From შრომა (labour), and met in official terms such as შრომითი ხელშეკრულება (employment contract).
-- id: chavabare
-  ka: ჩავაბარე
-  en: I passed (an exam)
-  usage: Literally "I handed in". With უნივერსიტეტში it means you got into university.
 - id: tsera-kitkhva
   ka: წერა-კითხვა
   en: reading and writing

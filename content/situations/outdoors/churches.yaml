@@ -14,7 +14,7 @@ phrases:
     ka: სანთლები სად ვიყიდო?
   - id: churches-04
     en: Can I go in dressed like this?
-    ka: ასე ჩაცმული შემიშვებენ?
+    ka: ასე ჩაცმულს შემიშვებენ?
   - id: churches-05
     en: You can't go in wearing shorts.
     ka: შორტით ვერ შეხვალთ.
