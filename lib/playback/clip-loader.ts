@@ -1,22 +1,39 @@
 import type { AudioPlayer } from "expo-audio";
 
-/** One attempt to load a clip into the player. */
+/** A stall raises no event, so a clip fails when it has neither loaded nor advanced for this long. */
+export const STALL_TIMEOUT_MS = 4000;
+
+/** One attempt to bring a clip to position 0 in the player, and to play it once. */
 export interface ClipLoad {
   readonly audioKey: string;
   readonly player: AudioPlayer;
+  readonly startedAt: number;
   /** `assigned` means that the player has this clip as its source, at position 0. It may still be buffering. */
-  status: "pending" | "assigned" | "failed";
+  status: "pending" | "assigned" | "played" | "failed";
   /** Called when `status` or the player's loading state may have changed. */
   onChange?: () => void;
 }
 
 export interface ClipLoader {
-  /** Loads `audioKey`, unless it is the current clip and has not failed. */
+  /** Brings `audioKey` to position 0. Reuses the current load if it is of that clip and can still succeed. */
   loadClip(audioKey: string): ClipLoad;
-  /** Pauses the player and returns `load` to its start. */
-  rewindClip(load: ClipLoad): void;
   /** Frees the player. The next `loadClip` creates another. */
   releasePlayer(): void;
+}
+
+export function isReadyToPlay(load: ClipLoad): boolean {
+  return load.status === "assigned" && load.player.isLoaded;
+}
+
+function isUsable(load: ClipLoad): boolean {
+  return load.status !== "failed" && (performance.now() - load.startedAt < STALL_TIMEOUT_MS || isReadyToPlay(load));
+}
+
+function setStatus(load: ClipLoad, status: ClipLoad["status"]): void {
+  if (load.status !== "failed") {
+    load.status = status;
+    load.onChange?.();
+  }
 }
 
 /** Owns the one audio player. */
@@ -25,21 +42,6 @@ export function createClipLoader(
   resolveUri: (audioKey: string) => Promise<string>,
 ): ClipLoader {
   let currentLoad: ClipLoad | undefined;
-
-  function setStatus(load: ClipLoad, status: ClipLoad["status"]): void {
-    if (load.status !== "failed") {
-      load.status = status;
-      load.onChange?.();
-    }
-  }
-
-  function trackOperation(load: ClipLoad, operation: Promise<void>): void {
-    setStatus(load, "pending");
-    operation.then(
-      () => setStatus(load, "assigned"),
-      () => setStatus(load, "failed"),
-    );
-  }
 
   function releasePlayer(): void {
     currentLoad?.player.remove();
@@ -63,6 +65,20 @@ export function createClipLoader(
     return player;
   }
 
+  function startLoad(
+    audioKey: string,
+    player: AudioPlayer,
+    preparePlayer: (load: ClipLoad) => Promise<void>,
+  ): ClipLoad {
+    const load: ClipLoad = { audioKey, player, startedAt: performance.now(), status: "pending" };
+    currentLoad = load;
+    preparePlayer(load).then(
+      () => setStatus(load, "assigned"),
+      () => setStatus(load, "failed"),
+    );
+    return load;
+  }
+
   async function assignSource(load: ClipLoad): Promise<void> {
     const uri = await resolveUri(load.audioKey);
     if (load === currentLoad) {
@@ -70,23 +86,17 @@ export function createClipLoader(
     }
   }
 
-  return {
-    releasePlayer,
-
-    loadClip(audioKey) {
-      if (currentLoad?.audioKey !== audioKey || currentLoad.status === "failed") {
-        currentLoad = { audioKey, player: acquirePlayer(), status: "pending" };
-        trackOperation(currentLoad, assignSource(currentLoad));
+  function loadClip(audioKey: string): ClipLoad {
+    if (currentLoad?.audioKey === audioKey) {
+      if (currentLoad.status === "played") {
+        return startLoad(audioKey, currentLoad.player, ({ player }) => player.seekTo(0, 0, 0));
       }
-      return currentLoad;
-    },
-
-    rewindClip(load) {
-      // Pausing also releases the audio focus, which restores the volume of other apps.
-      load.player.pause();
-      if (load.status === "assigned") {
-        trackOperation(load, load.player.seekTo(0, 0, 0));
+      if (isUsable(currentLoad)) {
+        return currentLoad;
       }
-    },
-  };
+    }
+    return startLoad(audioKey, acquirePlayer(), assignSource);
+  }
+
+  return { loadClip, releasePlayer };
 }

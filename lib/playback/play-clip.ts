@@ -1,18 +1,23 @@
+import type { AudioPlayer } from "expo-audio";
+
 import { logFailure } from "../log";
 import type { TimeSpan } from "../pack/schema";
-import type { ClipLoader } from "./clip-loader";
+import { type ClipLoader, isReadyToPlay, STALL_TIMEOUT_MS } from "./clip-loader";
 import { findNextBoundaryMs, findTokenIndex } from "./word-times";
 
-/** A stall raises no event, so a clip fails when its position has not advanced for this long. */
-const STALL_TIMEOUT_MS = 4000;
 const MIN_POLL_DELAY_MS = 4;
 const MAX_POLL_DELAY_MS = 100;
-/** Players stop slightly before the reported duration. Every clip ends with a longer silence than this. */
+/** The player's state can lag behind `play`, so a pause counts only when the position has not advanced for this long. */
+const INTERRUPTION_DELAY_MS = 250;
+/** Players can stop slightly before the reported duration. */
 const END_TOLERANCE_MS = 30;
+/** The content build ends every clip with this much silence. */
+const TRAILING_SILENCE_MS = 200;
 
 export interface Clip {
   audioKey: string;
   rate: number;
+  /** Empty for a word's clip. */
   times: TimeSpan[];
 }
 
@@ -21,6 +26,14 @@ export type ClipEvent =
   | { type: "LAST_TOKEN_ENDED" }
   | { type: "CLIP_FINISHED" }
   | { type: "CLIP_FAILED" };
+
+/**
+ * Whether the system paused a started player: for a call, unplugged headphones or the app leaving the foreground.
+ * A player is also `paused` after an error, at the end of its clip and, on Android, while it buffers.
+ */
+function isInterrupted(player: AudioPlayer): boolean {
+  return player.paused && player.isLoaded && !player.isBuffering && player.currentTime < player.duration;
+}
 
 /**
  * Plays `clip` from its start and returns the function that stops it.
@@ -36,28 +49,27 @@ export function playClip(
   const load = loader.loadClip(audioKey);
   const { player } = load;
   let pollTimer: ReturnType<typeof setTimeout> | undefined;
-  let hasCalledPlay = false;
   let lastPositionMs = 0;
   let lastProgressAt = performance.now();
   let lastTokenIndex: number | undefined;
 
   function pollPlayer(): void {
-    const positionMs = hasCalledPlay ? player.currentTime * 1000 : 0;
-    if (positionMs > lastPositionMs) {
-      lastPositionMs = positionMs;
-      lastProgressAt = performance.now();
-    } else if (performance.now() - lastProgressAt >= STALL_TIMEOUT_MS) {
-      load.status = "failed";
-    }
-    if (!hasCalledPlay && load.status === "assigned" && player.isLoaded) {
+    if (isReadyToPlay(load)) {
       startPlayer();
+    } else if (load.status === "played") {
+      readPosition();
     }
 
+    // `onEvent` can call `stopClip` synchronously, so the timer is set first.
     const boundaryDelayMs = (findNextBoundaryMs(times, lastPositionMs) - lastPositionMs) / rate;
     clearTimeout(pollTimer);
     pollTimer = setTimeout(pollPlayer, Math.min(Math.max(boundaryDelayMs, MIN_POLL_DELAY_MS), MAX_POLL_DELAY_MS));
 
-    if (load.status === "failed") {
+    const stallDurationMs = performance.now() - lastProgressAt;
+    if (load.status === "played" && stallDurationMs >= INTERRUPTION_DELAY_MS && isInterrupted(player)) {
+      onEvent({ type: "CLIP_FINISHED" });
+    } else if (load.status === "failed" || stallDurationMs >= STALL_TIMEOUT_MS) {
+      load.status = "failed";
       onEvent({ type: "CLIP_FAILED" });
     } else if (lastPositionMs > 0) {
       reportProgress();
@@ -65,8 +77,11 @@ export function playClip(
   }
 
   function startPlayer(): void {
-    hasCalledPlay = true;
+    load.status = "played";
+    lastProgressAt = performance.now();
     try {
+      // expo-audio halves the volume when another app interrupts, and does not always restore it.
+      player.volume = 1;
       player.setPlaybackRate(rate, "high");
       player.play();
     } catch (error) {
@@ -76,21 +91,22 @@ export function playClip(
     }
   }
 
-  function isAtEnd(): boolean {
-    const durationMs = player.duration * 1000;
-    return durationMs > 0 && lastPositionMs >= durationMs - END_TOLERANCE_MS;
-  }
-
-  /** Whether the system paused the clip: for a call, unplugged headphones or the app leaving the foreground. */
-  function isInterrupted(): boolean {
-    return !player.playing && !player.isBuffering && !isAtEnd();
+  function readPosition(): void {
+    const positionMs = player.currentTime * 1000;
+    if (positionMs > lastPositionMs) {
+      lastPositionMs = positionMs;
+      lastProgressAt = performance.now();
+    }
   }
 
   function reportProgress(): void {
+    const { duration } = player;
+    const durationMs = duration > 0 ? duration * 1000 : Infinity;
+    const speechEndMs = times.at(-1)?.endMs ?? durationMs - TRAILING_SILENCE_MS;
     const tokenIndex = findTokenIndex(times, lastPositionMs);
-    if (isAtEnd() || isInterrupted()) {
+    if (lastPositionMs >= durationMs - END_TOLERANCE_MS) {
       onEvent({ type: "CLIP_FINISHED" });
-    } else if (lastPositionMs >= (times.at(-1)?.endMs ?? Infinity)) {
+    } else if (lastPositionMs >= speechEndMs) {
       onEvent({ type: "LAST_TOKEN_ENDED" });
     } else if (tokenIndex !== lastTokenIndex) {
       lastTokenIndex = tokenIndex;
@@ -98,19 +114,19 @@ export function playClip(
     }
   }
 
-  load.onChange = pollPlayer;
-  pollPlayer();
-
-  return () => {
+  function stopClip(): void {
     clearTimeout(pollTimer);
     load.onChange = undefined;
-    if (hasCalledPlay) {
-      const wasInterrupted = isInterrupted();
-      loader.rewindClip(load);
-      // expo-audio resumes an interrupted player when the interruption ends, even after `pause`.
-      if (wasInterrupted) {
-        loader.releasePlayer();
-      }
+    // expo-audio resumes an interrupted player when the interruption ends, even after `pause`.
+    const wasInterrupted = load.status === "played" && isInterrupted(player);
+    // Unlike `release`, `pause` gives up the audio focus, which restores the volume of other apps.
+    player.pause();
+    if (wasInterrupted || load.status === "failed") {
+      loader.releasePlayer();
     }
-  };
+  }
+
+  load.onChange = pollPlayer;
+  pollPlayer();
+  return stopClip;
 }

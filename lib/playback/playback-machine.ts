@@ -22,6 +22,8 @@ interface PlaybackContext extends PlaybackInput {
   /** The speed of the next `TAP` on the same item. */
   nextSpeed: Speed;
   tokenIndex: number;
+  /** The audio key of the clip to keep ready while idle. */
+  preloadKey: string | null;
 }
 
 type PlaybackEvent =
@@ -29,7 +31,7 @@ type PlaybackEvent =
   | { type: "TAP"; item: PlayableItem }
   | { type: "PLAY"; item: PlayableItem; speed: Speed }
   | { type: "STOP" }
-  /** Loads the item's clip without playing it. */
+  /** Loads the item's clip without playing it, as soon as no clip is playing. */
   | { type: "PRELOAD"; item: PlayableItem }
   | ClipEvent;
 
@@ -53,22 +55,32 @@ export const playbackMachine = setup({
     playClip: fromCallback<ClipEvent, { loader: ClipLoader; clip: Clip }>(({ input, sendBack }) =>
       playClip(input.loader, input.clip, sendBack),
     ),
+    // An actor starts after `playClip` has stopped, whereas an entry action runs before that.
+    preloadClip: fromCallback<ClipEvent, Pick<PlaybackContext, "loader" | "preloadKey">>(({ input }) => {
+      if (input.preloadKey !== null) {
+        input.loader.loadClip(input.preloadKey);
+      }
+    }),
   },
   actions: {
-    preloadClip({ context }, item: PlayableItem) {
-      try {
-        context.loader.loadClip(item.audioKey);
-      } catch (error) {
-        logFailure("Preloading a clip")(error);
-      }
-    },
+    setPreloadKey: assign(({ event }) => {
+      assertEvent(event, "PRELOAD");
+      return { preloadKey: event.item.audioKey };
+    }),
   },
   guards: {
     isCurrentItem: ({ context, event }) => "item" in event && event.item.id === context.itemId,
   },
 }).createMachine({
   id: "playback",
-  context: ({ input }) => ({ ...input, itemId: null, speed: "normal", nextSpeed: "normal", tokenIndex: NO_TOKEN }),
+  context: ({ input }) => ({
+    ...input,
+    itemId: null,
+    speed: "normal",
+    nextSpeed: "normal",
+    tokenIndex: NO_TOKEN,
+    preloadKey: null,
+  }),
   initial: "idle",
   on: {
     TAP: {
@@ -84,12 +96,19 @@ export const playbackMachine = setup({
         itemId: item.id,
         speed,
         nextSpeed: speed === "normal" ? "slow" : "normal",
+        preloadKey: item.audioKey,
       })),
     },
+    PRELOAD: { actions: "setPreloadKey" },
   },
   states: {
     idle: {
-      on: { PRELOAD: { actions: { type: "preloadClip", params: ({ event }) => event.item } } },
+      invoke: {
+        src: "preloadClip",
+        input: ({ context }) => context,
+        onError: { actions: ({ event }) => logFailure("Preloading a clip")(event.error) },
+      },
+      on: { PRELOAD: { target: "idle", reenter: true, actions: "setPreloadKey" } },
     },
 
     active: {
@@ -104,7 +123,10 @@ export const playbackMachine = setup({
       on: {
         STOP: "idle",
         CLIP_FINISHED: "idle",
-        CLIP_FAILED: { target: "idle", actions: [assign({ itemId: null }), emit({ type: "failed" })] },
+        CLIP_FAILED: {
+          target: "idle",
+          actions: [assign({ itemId: null, preloadKey: null }), emit({ type: "failed" })],
+        },
       },
       initial: "busy",
       states: {
@@ -119,8 +141,8 @@ export const playbackMachine = setup({
           initial: "loading",
           states: { loading: {}, speaking: {} },
         },
-        // The clip is still playing, but its item counts as idle.
-        trailingSilence: {},
+        // The clip is still playing, but every word has been heard and its item counts as idle.
+        trailingSilence: { on: { CLIP_FAILED: "#playback.idle" } },
       },
     },
   },
