@@ -1,10 +1,12 @@
+import { rejectOnAbort } from "../network/timeout";
 import { DownloadError } from "./download-error";
+
+/** A request that receives nothing for this long is aborted. */
+export const STALL_TIMEOUT_MS = 15_000;
 
 export interface ArchiveSource {
   url: string;
   totalBytes: number;
-  /** A request that receives nothing for this long is aborted. */
-  stallTimeoutMs: number;
 }
 
 export interface ArchiveReader {
@@ -25,9 +27,9 @@ export async function readArchiveRange(
   const abortRequest = (): void => controller.abort();
 
   async function awaitNetwork<Result>(operation: Promise<Result>): Promise<Result> {
-    const stallTimer = setTimeout(abortRequest, source.stallTimeoutMs);
+    const stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
     try {
-      return await operation;
+      return await rejectOnAbort(operation, controller.signal);
     } catch (error) {
       throw new DownloadError("connection", String(error));
     } finally {
@@ -62,7 +64,8 @@ function getArchiveBody({ status, headers, body }: Response, totalBytes: number)
   if ((status !== 200 && status !== 206) || isCaptivePortal || !body) {
     throw new DownloadError("connection", `The response with status ${status} is not the archive.`);
   }
-  const declaredBytes = status === 206 ? headers.get("content-range")?.split("/")[1] : headers.get("content-length");
+  const declaredBytes =
+    status === 206 ? headers.get("content-range")?.match(/\/(\d+)$/)?.[1] : headers.get("content-length");
   if (Number(declaredBytes ?? totalBytes) !== totalBytes) {
     throw new DownloadError("damaged", `The archive has ${declaredBytes} bytes. Expected ${totalBytes}.`);
   }

@@ -1,39 +1,41 @@
 import type { FileStore } from "../files/file-store";
+import { logFailure } from "../log";
 import type { ServerClient } from "../network/server-client";
 import type { PackStore } from "../pack/pack-store";
-import type { ArchiveEntry, Pack } from "../pack/schema";
 import { createTaskQueue } from "../task-queue";
 import { DownloadError } from "./download-error";
 import { fetchEntries } from "./fetch-entries";
-import { getRequiredBytes, sumEntryBytes } from "./sizes";
+import {
+  containsClips,
+  containsNewClips,
+  createInventory,
+  type DiskState,
+  findMissingEntries,
+  findUnusedFileNames,
+  type Inventory,
+  measureProgress,
+  type Progress,
+} from "./inventory";
+import { getRequiredBytes } from "./sizes";
 import { type ComputeSha256, unpackClip } from "./unpack-clip";
 
-const STALL_TIMEOUT_MS = 15_000;
-const PROGRESS_STEP_BYTES = 100_000;
+const PROGRESS_STEP_BYTES = 250_000;
 
-export interface Progress {
-  bytesDone: number;
-  bytesTotal: number;
-}
-
-/** How much of one pack is on disk. */
-interface PackInventory {
-  version: number;
-  missingBytes: number;
-}
-
-export interface Inventory {
-  isEmpty: boolean;
-  active: PackInventory;
-  /** The pending pack if there is one, otherwise the active pack. */
-  latest: PackInventory;
-}
+type ReportProgress = (progress: Progress) => void;
 
 /** The downloaded clips. The directory listing is the only record of progress, and operations never overlap. */
 export interface ClipStorage {
-  readInventory(): Promise<Inventory>;
-  /** Fetches the clips that the latest pack lacks, activates it, deletes unused clips and resolves to its version. */
-  downloadClips(signal: AbortSignal, onProgress: (progress: Progress) => void): Promise<number>;
+  /** Loads no pack, so it does not delay the first screen. */
+  hasClips(signal: AbortSignal): Promise<boolean>;
+  /**
+   * Reads the inventory, and deletes unused clips if the active pack is complete. An active pack older than
+   * `downloadedVersion` is a fallback for an unreadable one, whose clips are kept.
+   */
+  verifyClips(signal: AbortSignal, downloadedVersion: number): Promise<Inventory>;
+  /** Fetches missing clips until the latest pack is complete and active. */
+  downloadClips(signal: AbortSignal, reportProgress: ReportProgress): Promise<Inventory>;
+  /** Activates the pending pack if its new clips are on disk, if there are no clips, or if `hasLapsed` returns true. */
+  applyPendingPack(hasLapsed: () => boolean): Promise<void>;
   deleteClips(): Promise<void>;
 }
 
@@ -42,87 +44,93 @@ export interface ClipStorageDependencies {
   packs: PackStore;
   server: ServerClient;
   computeSha256: ComputeSha256;
-  stallTimeoutMs?: number;
 }
 
-export function createClipStorage(dependencies: ClipStorageDependencies): ClipStorage {
-  const { fileStore, packs, server, computeSha256, stallTimeoutMs = STALL_TIMEOUT_MS } = dependencies;
+export function createClipStorage({ fileStore, packs, server, computeSha256 }: ClipStorageDependencies): ClipStorage {
   const enqueueOperation = createTaskQueue();
 
-  async function loadLatestPack(): Promise<Pack> {
-    return packs.getState().pendingPack ?? packs.loadActivePack();
+  function enqueueUnlessAborted<Result>(signal: AbortSignal, operation: () => Promise<Result>): Promise<Result> {
+    return enqueueOperation(() => (signal.aborted ? Promise.reject(new Error("The signal aborted.")) : operation()));
   }
 
-  async function listStoredKeys(): Promise<Set<string>> {
+  async function listFileNames(): Promise<Set<string>> {
     return new Set(await fileStore.listFiles("audio"));
   }
 
-  async function readInventory(): Promise<Inventory> {
-    const storedKeys = await listStoredKeys();
-    const describePack = (pack: Pack): PackInventory => ({
-      version: pack.version,
-      missingBytes: sumEntryBytes(findMissingEntries(pack, storedKeys)),
-    });
-    return {
-      isEmpty: storedKeys.size === 0,
-      active: describePack(await packs.loadActivePack()),
-      latest: describePack(await loadLatestPack()),
-    };
+  async function readDiskState(): Promise<DiskState> {
+    const fileNames = await listFileNames();
+    const activePack = await packs.loadActivePack();
+    return { activePack, latestPack: packs.getState().pendingPack ?? activePack, fileNames };
+  }
+
+  async function deleteUnusedFiles(diskState: DiskState): Promise<void> {
+    for (const fileName of findUnusedFileNames(diskState)) {
+      await fileStore.deleteFile("audio", fileName);
+    }
+  }
+
+  async function verifyClips(downloadedVersion: number): Promise<Inventory> {
+    const diskState = await readDiskState();
+    const inventory = createInventory(diskState);
+    if (inventory.isComplete && inventory.activeVersion >= downloadedVersion) {
+      await deleteUnusedFiles(diskState).catch(logFailure("Deleting unused clips"));
+    }
+    return inventory;
   }
 
   async function fetchMissingClips(
-    pack: Pack,
+    { latestPack, fileNames }: DiskState,
     signal: AbortSignal,
-    onProgress: (progress: Progress) => void,
+    reportProgress: ReportProgress,
   ): Promise<void> {
-    const storedKeys = await listStoredKeys();
-    const bytesTotal = pack.audioArchiveBytes;
-    if (storedKeys.size === 0 && (await fileStore.getFreeBytes()) <= getRequiredBytes(bytesTotal)) {
-      throw new DownloadError("space", `The download needs more than ${getRequiredBytes(bytesTotal)} free bytes.`);
+    const requiredBytes = getRequiredBytes(latestPack.audioArchiveBytes);
+    if (!containsClips(fileNames) && (await fileStore.getFreeBytes()) <= requiredBytes) {
+      throw new DownloadError("space", `The download needs more than ${requiredBytes} free bytes.`);
     }
 
-    const missingEntries = findMissingEntries(pack, storedKeys);
-    let bytesDone = sumEntryBytes(pack.archiveEntries) - sumEntryBytes(missingEntries);
-    let nextReportBytes = bytesDone;
-    onProgress({ bytesDone, bytesTotal });
-
-    const source = { url: server.getArchiveUrl(pack.audioArchiveKey), totalBytes: bytesTotal, stallTimeoutMs };
-    await fetchEntries(source, missingEntries, signal, async ({ audioKey }, entryBytes) => {
+    const source = { url: server.getArchiveUrl(latestPack.audioArchiveKey), totalBytes: latestPack.audioArchiveBytes };
+    const storedNames = new Set(fileNames);
+    let bytesUntilReport = 0;
+    await fetchEntries(source, findMissingEntries(latestPack, fileNames), signal, async ({ audioKey }, entryBytes) => {
       await fileStore.writeFile("audio", audioKey, await unpackClip(entryBytes, audioKey, computeSha256));
-      bytesDone += entryBytes.length;
-      if (bytesDone >= nextReportBytes) {
-        nextReportBytes = bytesDone + PROGRESS_STEP_BYTES;
-        onProgress({ bytesDone, bytesTotal });
+      storedNames.add(audioKey);
+      bytesUntilReport -= entryBytes.length;
+      if (bytesUntilReport <= 0 && !signal.aborted) {
+        bytesUntilReport = PROGRESS_STEP_BYTES;
+        reportProgress(measureProgress(latestPack, storedNames));
       }
     });
   }
 
-  async function downloadClips(signal: AbortSignal, onProgress: (progress: Progress) => void): Promise<number> {
-    const pack = await loadLatestPack();
-    await fetchMissingClips(pack, signal, onProgress);
-    const storedKeys = await listStoredKeys();
-    const missingCount = findMissingEntries(pack, storedKeys).length;
-    if (missingCount > 0) {
-      throw new Error(`${missingCount} clips of pack version ${pack.version} are not on disk.`);
-    }
+  async function downloadClips(signal: AbortSignal, reportProgress: ReportProgress): Promise<Inventory> {
+    let diskState = await readDiskState();
+    // A pack that arrives during one pass is fetched by the next.
+    do {
+      const pack = diskState.latestPack;
+      await fetchMissingClips(diskState, signal, reportProgress);
+      const missingCount = findMissingEntries(pack, await listFileNames()).length;
+      if (missingCount > 0) {
+        throw new Error(`${missingCount} clips of pack version ${pack.version} are not on disk.`);
+      }
+      await packs.activatePack(pack);
+      diskState = await readDiskState();
+    } while (diskState.latestPack !== diskState.activePack);
+    return createInventory(diskState);
+  }
 
-    // The previous pack's clips are deleted only after the activation is stored.
-    await packs.activatePack(pack);
-    const usedEntries = [...pack.archiveEntries, ...(await loadLatestPack()).archiveEntries];
-    const usedKeys = new Set(usedEntries.map(({ audioKey }) => audioKey));
-    for (const unusedKey of [...storedKeys].filter((key) => !usedKeys.has(key))) {
-      await fileStore.deleteFile("audio", unusedKey);
+  async function applyPendingPack(hasLapsed: () => boolean): Promise<void> {
+    const diskState = await readDiskState();
+    if (containsNewClips(diskState) || !containsClips(diskState.fileNames) || hasLapsed()) {
+      await packs.activatePack(diskState.latestPack);
     }
-    return pack.version;
   }
 
   return {
-    readInventory: () => enqueueOperation(readInventory),
-    downloadClips: (signal, onProgress) => enqueueOperation(() => downloadClips(signal, onProgress)),
+    hasClips: (signal) => enqueueUnlessAborted(signal, async () => containsClips(await listFileNames())),
+    verifyClips: (signal, downloadedVersion) => enqueueUnlessAborted(signal, () => verifyClips(downloadedVersion)),
+    downloadClips: (signal, reportProgress) =>
+      enqueueUnlessAborted(signal, () => downloadClips(signal, reportProgress)),
+    applyPendingPack: (hasLapsed) => enqueueOperation(() => applyPendingPack(hasLapsed)),
     deleteClips: () => enqueueOperation(() => fileStore.deleteDirectory("audio")),
   };
-}
-
-function findMissingEntries(pack: Pack, storedKeys: Set<string>): ArchiveEntry[] {
-  return pack.archiveEntries.filter(({ audioKey }) => !storedKeys.has(audioKey));
 }

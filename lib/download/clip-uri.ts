@@ -12,6 +12,8 @@ export async function resolveClipUri(
     if (fileUri !== null) {
       return fileUri;
     }
+  }
+  if (download.getSnapshot().matches("ready")) {
     download.send({ type: "VERIFY" });
   }
   return server.getClipUrl(audioKey);

@@ -1,197 +1,168 @@
-import { type ActorRefFrom, assign, fromPromise, setup, type SnapshotFrom } from "xstate";
+import { type ActorRefFrom, assign, emit, type SnapshotFrom } from "xstate";
 
-import { logFailure } from "../log";
-import type { ClipStorage, Inventory, Progress } from "./clip-storage";
 import { DownloadError } from "./download-error";
 import type { DownloadRecord } from "./download-record";
+import { downloadSetup } from "./download-setup";
+import type { Inventory } from "./inventory";
 
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 15_000;
-
-interface DownloadContext extends Omit<DownloadRecord, "state"> {
-  clipStorage: ClipStorage;
-  isCellular: boolean;
-  /** The number of automatic retries since the last progress. */
-  retryCount: number;
-  /** The bytes that a newer pack lacks. A ready download is outdated when this is positive. */
-  updateBytes: number;
-}
-
-type DownloadEvent =
-  | { type: "RESTORE"; state: DownloadRecord["state"] }
-  /** Starts, resumes, retries or updates. */
-  | { type: "START" }
-  | { type: "PAUSE" }
-  | { type: "ALLOW_CELLULAR" }
-  | { type: "DELETE" }
-  /** The packs or the files may have changed. */
-  | { type: "VERIFY" }
-  | { type: "CONNECTION_CHANGED"; isCellular: boolean }
-  | { type: "PROGRESSED"; progress: Progress };
-
-interface TransferInput {
-  clipStorage: ClipStorage;
-  onProgress: (progress: Progress) => void;
-}
-
-function getFailureReason(error: unknown): DownloadRecord["reason"] {
+function getFailureReason({ event: { error } }: { event: { error: unknown } }): DownloadRecord["reason"] {
   return error instanceof DownloadError ? error.kind : "disk";
 }
 
-/** After an app update the active pack is newer than `downloadedVersion`, and its new clips are an update. */
-function hasLostClips({ isEmpty, active }: Inventory, downloadedVersion: number): boolean {
-  return isEmpty || (active.missingBytes > 0 && active.version <= downloadedVersion);
+function getInventory({ event }: { event: { output: Inventory } }): Inventory {
+  return event.output;
 }
 
-export const downloadMachine = setup({
-  types: {
-    context: {} as DownloadContext,
-    events: {} as DownloadEvent,
-    input: {} as Omit<DownloadRecord, "state"> & { clipStorage: ClipStorage },
+/** Recounts the progress, and becomes ready if nothing is left to fetch. */
+const unfinishedState = downloadSetup.createStateConfig({
+  invoke: {
+    src: "verifyClips",
+    input: ({ context }) => context,
+    onDone: [
+      {
+        guard: { type: "isUpToDate", params: getInventory },
+        target: "ready",
+        actions: { type: "recordInventory", params: getInventory },
+      },
+      { actions: { type: "recordInventory", params: getInventory } },
+    ],
+    onError: { actions: { type: "logError", params: ({ event }) => event } },
   },
-  actors: {
-    downloadClips: fromPromise<number, TransferInput>(({ input, signal }) =>
-      input.clipStorage.downloadClips(signal, input.onProgress),
-    ),
-    readInventory: fromPromise<Inventory, ClipStorage>(({ input }) => input.readInventory()),
-  },
-  actions: {
-    setReason: assign((_, reason: DownloadRecord["reason"]) => ({ reason })),
-    // Starting on mobile data is consent to use it.
-    recordStartingNetwork: assign({ isCellularAllowed: ({ context }) => context.isCellular }),
-    deleteClips: ({ context }) => void context.clipStorage.deleteClips().catch(logFailure("Deleting the clips")),
-  },
-  guards: {
-    needsCellularConsent: ({ context }) => context.isCellular && !context.isCellularAllowed,
-    hasReason: ({ context }, reason: DownloadRecord["reason"]) => context.reason === reason,
-  },
-  delays: {
-    retryDelay: ({ context }) => Math.min(FIRST_RETRY_DELAY_MS * 2 ** context.retryCount, MAX_RETRY_DELAY_MS),
-  },
-}).createMachine({
+});
+
+/** The stored record can lag behind the files, so every state but `downloading` verifies them on entry. */
+export const downloadMachine = downloadSetup.createMachine({
   id: "download",
-  context: ({ input }) => ({ ...input, isCellular: false, retryCount: 0, updateBytes: 0 }),
+  context: ({ input }) => ({ ...input, isCellular: null, retryCount: 0, updateBytes: 0 }),
   initial: "none",
   on: {
-    CONNECTION_CHANGED: { actions: assign({ isCellular: ({ event }) => event.isCellular }) },
+    CONNECTION_CHANGED: { actions: { type: "recordConnection", params: ({ event }) => event } },
     DELETE: {
       target: ".none",
       actions: [
         "deleteClips",
-        assign({ bytesDone: 0, bytesTotal: 0, version: 0, reason: null, retryCount: 0, updateBytes: 0 }),
+        emit({ type: "deleted" }),
+        assign({ bytesDone: 0, bytesTotal: 0, version: 0, reason: null, retryCount: 0 }),
       ],
     },
   },
   states: {
     none: {
+      // Clips outlive a lost record and an interrupted deletion. The user can then resume or delete them.
+      invoke: {
+        src: "hasClips",
+        input: ({ context }) => context.clipStorage,
+        onDone: {
+          guard: ({ event }) => event.output,
+          target: "paused",
+          actions: { type: "setReason", params: "user" },
+        },
+        onError: { actions: { type: "logError", params: ({ event }) => event } },
+      },
       on: {
-        START: { target: "downloading", actions: "recordStartingNetwork" },
+        START: { target: "downloading", actions: "recordStart" },
         RESTORE: [
-          // An interrupted download waits for the first network reading, which may call for consent.
-          {
-            guard: ({ event }) => event.state === "downloading",
-            target: "paused",
-            actions: { type: "setReason", params: "connection" },
-          },
-          { guard: ({ event }) => event.state === "paused", target: "paused" },
+          { guard: ({ event }) => event.state === "none", actions: { type: "setReason", params: null } },
           { guard: ({ event }) => event.state === "ready", target: "ready" },
           { guard: ({ event }) => event.state === "failed", target: "failed" },
-          { actions: { type: "setReason", params: null } },
+          { guard: { type: "hasReason", params: "user" }, target: "paused" },
+          // An interrupted download waits for the first network reading, which may call for consent.
+          { target: "paused", actions: { type: "setReason", params: "connection" } },
         ],
       },
     },
 
     downloading: {
-      entry: assign({ reason: null, updateBytes: 0 }),
       always: { guard: "needsCellularConsent", target: "paused", actions: { type: "setReason", params: "cellular" } },
       invoke: {
         src: "downloadClips",
         input: ({ context, self }) => ({
           clipStorage: context.clipStorage,
-          onProgress: (progress) => self.send({ type: "PROGRESSED", progress }),
+          reportProgress: (progress) => self.send({ type: "PROGRESSED", progress }),
         }),
-        onDone: {
-          target: "ready",
-          actions: assign(({ context, event }) => ({
-            version: event.output,
-            bytesDone: context.bytesTotal,
-            retryCount: 0,
-          })),
-        },
+        onDone: { target: "ready", actions: { type: "recordInventory", params: getInventory } },
         onError: [
           {
-            guard: ({ event }) => getFailureReason(event.error) === "connection",
+            guard: (failure) => getFailureReason(failure) === "connection",
             target: "paused",
-            actions: { type: "setReason", params: "connection" },
+            // Keeping "cellular" avoids asking for consent again each time a weak signal returns.
+            actions: assign({ reason: ({ context }) => context.reason ?? "connection" }),
           },
           {
-            guard: ({ event }) => getFailureReason(event.error) === "space",
+            guard: (failure) => getFailureReason(failure) === "space",
             target: "none",
             actions: { type: "setReason", params: "space" },
           },
-          { target: "failed", actions: { type: "setReason", params: ({ event }) => getFailureReason(event.error) } },
+          {
+            target: "failed",
+            actions: [
+              { type: "setReason", params: getFailureReason },
+              { type: "logError", params: ({ event }) => event },
+            ],
+          },
         ],
       },
       on: {
-        PAUSE: { target: "paused", actions: assign({ reason: "user", retryCount: 0 }) },
-        PROGRESSED: {
-          actions: assign(({ context, event: { progress } }) => ({
-            ...progress,
-            retryCount: progress.bytesDone > context.bytesDone ? 0 : context.retryCount,
-          })),
-        },
+        PAUSE: { target: "paused", actions: { type: "setReason", params: "user" } },
+        ALLOW_CELLULAR: { actions: "allowCellular" },
+        PROGRESSED: { actions: assign(({ event }) => ({ ...event.progress, reason: null, retryCount: 0 })) },
       },
     },
 
     paused: {
+      ...unfinishedState,
       after: {
         retryDelay: {
-          guard: { type: "hasReason", params: "connection" },
+          guard: "canRetry",
           target: "downloading",
           actions: assign({ retryCount: ({ context }) => context.retryCount + 1 }),
         },
       },
       on: {
-        START: "downloading",
-        PAUSE: { actions: assign({ reason: "user", retryCount: 0 }) },
-        ALLOW_CELLULAR: { target: "downloading", actions: assign({ isCellularAllowed: true }) },
+        START: { target: "downloading", actions: assign({ reason: null, retryCount: 0 }) },
+        PAUSE: { actions: { type: "setReason", params: "user" } },
+        ALLOW_CELLULAR: {
+          guard: { type: "hasReason", params: "cellular" },
+          target: "downloading",
+          actions: "allowCellular",
+        },
         CONNECTION_CHANGED: {
           guard: ({ context }) => context.reason !== "user",
           target: "downloading",
-          actions: assign({ isCellular: ({ event }) => event.isCellular }),
+          actions: { type: "recordConnection", params: ({ event }) => event },
         },
+        VERIFY: { target: "paused", reenter: true },
       },
     },
 
     ready: {
+      entry: assign({ reason: null, isCellularAllowed: false }),
       invoke: {
-        src: "readInventory",
-        input: ({ context }) => context.clipStorage,
+        src: "verifyClips",
+        input: ({ context }) => context,
         onDone: [
           {
-            guard: ({ context, event }) => hasLostClips(event.output, context.version),
+            guard: { type: "hasLostClips", params: getInventory },
             target: "failed",
             actions: { type: "setReason", params: "missing" },
           },
-          {
-            // A newer pack that lacks no clip completes without a request.
-            guard: ({ context, event: { output } }) =>
-              output.latest.version > context.version && output.latest.missingBytes === 0,
-            target: "downloading",
-            actions: assign({ isCellularAllowed: true }),
-          },
-          { actions: assign({ updateBytes: ({ event }) => event.output.latest.missingBytes }) },
+          { actions: { type: "recordInventory", params: getInventory } },
         ],
         onError: { target: "failed", actions: { type: "setReason", params: "missing" } },
       },
-      entry: assign({ isCellularAllowed: false }),
       on: {
-        START: { target: "downloading", actions: "recordStartingNetwork" },
+        START: { target: "downloading", actions: "recordStart" },
         VERIFY: { target: "ready", reenter: true },
       },
     },
 
-    failed: { on: { START: "downloading" } },
+    failed: {
+      ...unfinishedState,
+      on: {
+        START: { target: "downloading", actions: { type: "setReason", params: null } },
+        VERIFY: { target: "failed", reenter: true },
+      },
+    },
   },
 });
 

@@ -23,7 +23,7 @@ const REASON_MESSAGES = {
 
 /** Describes the download to the user. `archiveBytes` is the size of a first download. */
 export function describeDownload({ value: state, context }: DownloadSnapshot, archiveBytes: number): DownloadMessage {
-  const { reason, retryCount, updateBytes, bytesTotal } = context;
+  const { reason, updateBytes, bytesTotal } = context;
   if (reason === "space") {
     return {
       title: "Not enough storage",
@@ -34,10 +34,7 @@ export function describeDownload({ value: state, context }: DownloadSnapshot, ar
     return REASON_MESSAGES[reason];
   }
   if (state === "downloading") {
-    // An automatic retry keeps the waiting message until data arrives.
-    return retryCount > 0
-      ? REASON_MESSAGES.connection
-      : { title: "Downloading audio", detail: "Keep the app open. You can browse meanwhile." };
+    return { title: "Downloading audio", detail: "Keep the app open. You can browse meanwhile." };
   }
   if (state === "none") {
     return {

@@ -6,9 +6,9 @@ const downloadRecordSchema = z.object({
   state: z.enum(["none", "downloading", "paused", "ready", "failed"]),
   bytesDone: z.number(),
   bytesTotal: z.number(),
-  /** The version of the last pack that was downloaded whole. */
+  /** The highest pack version whose clips have all been on disk. */
   version: z.int(),
-  /** Why the download is paused, has failed or did not start. */
+  /** Why the download is paused, has failed or did not start. An automatic retry keeps it until a clip arrives. */
   reason: z.nullable(z.enum(["user", "connection", "cellular", "space", "damaged", "disk", "missing"])),
   isCellularAllowed: z.boolean(),
 });

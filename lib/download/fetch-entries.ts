@@ -1,11 +1,11 @@
 import type { ArchiveEntry } from "../pack/schema";
-import { planRanges } from "./archive-ranges";
-import { type ArchiveSource, readArchiveRange } from "./archive-reader";
+import { type ArchiveRange, planRanges } from "./archive-ranges";
+import { type ArchiveReader, type ArchiveSource, readArchiveRange } from "./archive-reader";
 
-// `fetch` on a phone buffers without backpressure. The product of these two bounds both the memory in use and the
-// bytes that an interruption loses.
+// `fetch` on a phone buffers without backpressure. If the server honours ranges, the product of these two bounds both
+// the memory in use and the bytes that an interruption loses.
 const MAX_RANGE_BYTES = 256 * 1024;
-const MAX_PARALLEL_REQUESTS = 3;
+export const MAX_PARALLEL_REQUESTS = 3;
 
 /**
  * Passes the bytes of each of `entries` to `storeEntry` as they arrive. Stops early when `signal` aborts.
@@ -18,34 +18,51 @@ export async function fetchEntries(
   storeEntry: (entry: ArchiveEntry, entryBytes: Uint8Array) => Promise<void>,
 ): Promise<void> {
   const pendingRanges = planRanges(entries, MAX_RANGE_BYTES);
-  const controller = new AbortController();
+  const remainingEntries = new Set(entries);
   const errors: unknown[] = [];
+  const errorController = new AbortController();
+  const requestSignal = AbortSignal.any([signal, errorController.signal]);
+  let isRangeIgnored = false;
+
+  async function storeEntries(reader: ArchiveReader, readerEntries: ArchiveEntry[]): Promise<void> {
+    for (const entry of readerEntries) {
+      await storeEntry(entry, await reader.readBytes(entry.start, entry.end));
+      remainingEntries.delete(entry);
+    }
+  }
+
+  function takeNextRange(): ArchiveRange | undefined {
+    return requestSignal.aborted || isRangeIgnored ? undefined : pendingRanges.shift();
+  }
 
   async function fetchPendingRanges(): Promise<void> {
-    while (!signal.aborted && errors.length === 0) {
-      const range = pendingRanges.shift();
-      if (!range) {
-        return;
-      }
-      await readArchiveRange(source, range, controller.signal, async (reader) => {
-        const coveredRanges = reader.isWholeArchive ? [range, ...pendingRanges.splice(0)] : [range];
-        for (const entry of coveredRanges.flatMap((coveredRange) => coveredRange.entries)) {
-          await storeEntry(entry, await reader.readBytes(entry.start, entry.end));
+    for (let range = takeNextRange(); range; range = takeNextRange()) {
+      const rangeEntries = range.entries;
+      await readArchiveRange(source, range, requestSignal, async (reader) => {
+        if (reader.isWholeArchive) {
+          isRangeIgnored = true;
+        } else {
+          await storeEntries(reader, rangeEntries);
         }
       });
     }
   }
 
-  signal.addEventListener("abort", () => controller.abort());
   await Promise.all(
     Array.from({ length: MAX_PARALLEL_REQUESTS }, () =>
       fetchPendingRanges().catch((error: unknown) => {
         errors.push(error);
-        controller.abort();
+        errorController.abort();
       }),
     ),
   );
   if (errors.length > 0) {
     throw errors[0];
+  }
+
+  // Parallel requests would each receive the whole archive, so one request replaces them.
+  if (isRangeIgnored && !signal.aborted) {
+    const wholeRange = { start: 0, end: source.totalBytes };
+    await readArchiveRange(source, wholeRange, signal, (reader) => storeEntries(reader, [...remainingEntries]));
   }
 }

@@ -1,14 +1,8 @@
-import type { ArchiveEntry } from "../pack/schema";
-
 const MEGABYTE = 1_000_000;
 
 /** A first download starts only when the free storage exceeds this. */
 export function getRequiredBytes(archiveBytes: number): number {
   return 2 * archiveBytes;
-}
-
-export function sumEntryBytes(entries: ArchiveEntry[]): number {
-  return entries.reduce((sum, { start, end }) => sum + end - start, 0);
 }
 
 /** Formats `bytes` as megabytes with one decimal, rounded up, without the unit. */

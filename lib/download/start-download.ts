@@ -4,9 +4,12 @@ import { logFailure } from "../log";
 import type { PackStore } from "../pack/pack-store";
 import type { PremiumStore } from "../premium/premium-store";
 import type { PersistedStore } from "../storage/persisted-store";
-import { type ClipStorageDependencies, createClipStorage } from "./clip-storage";
+import { type ClipStorage, type ClipStorageDependencies, createClipStorage } from "./clip-storage";
 import { type DownloadActor, downloadMachine } from "./download-machine";
 import type { DownloadRecord } from "./download-record";
+
+/** A change of progress alone is not written, because a launch recounts it from the files. */
+const WRITE_TRIGGER_FIELDS = ["state", "reason", "version", "isCellularAllowed"] as const;
 
 interface DownloadDependencies extends ClipStorageDependencies {
   record: PersistedStore<DownloadRecord>;
@@ -17,31 +20,33 @@ interface DownloadDependencies extends ClipStorageDependencies {
 export function startDownloadActor(dependencies: DownloadDependencies): Actor<typeof downloadMachine> {
   const { record, packs, premium } = dependencies;
   const { state, ...storedContext } = record.getState();
-  const actor = createActor(downloadMachine, {
-    input: { ...storedContext, clipStorage: createClipStorage(dependencies) },
-  });
+  const clipStorage = createClipStorage(dependencies);
+  const actor = createActor(downloadMachine, { input: { ...storedContext, clipStorage } });
   actor.start().send({ type: "RESTORE", state });
 
   persistStateChanges(actor, record);
-  pauseWithoutPremium(actor, premium);
-  applyPackUpdates(actor, packs, premium);
+  pauseOnLapse(actor, premium);
+  applyPackUpdates(actor, clipStorage, packs, premium);
   return actor;
 }
 
-/** Progress alone is not written, because resuming recounts it from the files. */
+/** A missing entitlement is not a lapse: the stored one may have failed to load. */
+function hasLapsed(premium: PremiumStore): boolean {
+  return premium.getState().entitlement?.premium === false;
+}
+
 function persistStateChanges(actor: DownloadActor, record: PersistedStore<DownloadRecord>): void {
   actor.subscribe(({ value: state, context: { bytesDone, bytesTotal, version, reason, isCellularAllowed } }) => {
-    if (state !== record.getState().state || reason !== record.getState().reason) {
-      record
-        .updateValue(() => ({ state, bytesDone, bytesTotal, version, reason, isCellularAllowed }))
-        .catch(logFailure("Storing the download state"));
+    const nextRecord = { state, bytesDone, bytesTotal, version, reason, isCellularAllowed };
+    if (WRITE_TRIGGER_FIELDS.some((field) => nextRecord[field] !== record.getState()[field])) {
+      record.updateValue(() => nextRecord).catch(logFailure("Storing the download state"));
     }
   });
 }
 
-function pauseWithoutPremium(actor: DownloadActor, premium: PremiumStore): void {
+function pauseOnLapse(actor: DownloadActor, premium: PremiumStore): void {
   function pauseIfLapsed(): void {
-    if (premium.getState().status === "inactive") {
+    if (hasLapsed(premium)) {
       actor.send({ type: "PAUSE" });
     }
   }
@@ -49,21 +54,30 @@ function pauseWithoutPremium(actor: DownloadActor, premium: PremiumStore): void 
   pauseIfLapsed();
 }
 
-/** A subscriber with a download keeps the active pack until the new clips are on disk. Others get the new pack at once. */
-function applyPackUpdates(actor: DownloadActor, packs: PackStore, premium: PremiumStore): void {
-  function activateUnlessDownloaded(): void {
-    const { pendingPack } = packs.getState();
-    if (pendingPack && (actor.getSnapshot().matches("none") || premium.getState().status === "inactive")) {
-      packs.activatePack(pendingPack).catch(logFailure(`Activating pack version ${pendingPack.version}`));
+/** Tries the pending pack at launch, on its arrival, on a lapse and after a deletion. */
+function applyPackUpdates(
+  actor: DownloadActor,
+  clipStorage: ClipStorage,
+  packs: PackStore,
+  premium: PremiumStore,
+): void {
+  function applyPendingPack(): void {
+    if (packs.getState().pendingPack) {
+      clipStorage.applyPendingPack(() => hasLapsed(premium)).catch(logFailure("Activating the pending pack"));
+      actor.send({ type: "VERIFY" });
     }
   }
 
-  actor.subscribe(activateUnlessDownloaded);
-  premium.subscribe(activateUnlessDownloaded);
   packs.subscribe((state, previousState) => {
     if (state.pendingPack !== previousState.pendingPack) {
-      actor.send({ type: "VERIFY" });
-      activateUnlessDownloaded();
+      applyPendingPack();
     }
   });
+  premium.subscribe((state, previousState) => {
+    if (state.entitlement?.premium !== previousState.entitlement?.premium) {
+      applyPendingPack();
+    }
+  });
+  actor.on("deleted", applyPendingPack);
+  applyPendingPack();
 }

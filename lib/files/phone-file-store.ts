@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 // The current API lists and deletes synchronously, which blocks the interface on a directory of 7,000 clips.
-import { deleteAsync, readDirectoryAsync } from "expo-file-system/legacy";
+import { deleteAsync, getFreeDiskStorageAsync, readDirectoryAsync } from "expo-file-system/legacy";
 
 import type { DirectoryName, FileStore } from "./file-store";
 import { OFFLINE_DIRECTORY_NAME } from "./offline-directory";
@@ -10,7 +10,7 @@ function getDirectory(directory: DirectoryName): Directory {
 }
 
 function getFile(directory: DirectoryName, name: string): File {
-  return new File(getDirectory(directory), name);
+  return new File(Paths.document, OFFLINE_DIRECTORY_NAME, directory, name);
 }
 
 export const phoneFileStore: FileStore = {
@@ -23,6 +23,10 @@ export const phoneFileStore: FileStore = {
     const temporaryFile = getFile(directory, `${name}.partial`);
     temporaryFile.create({ intermediates: true, overwrite: true });
     temporaryFile.write(bytes);
+    // Android makes one `FileChannel.write` call, which stops short without an error when the disk fills.
+    if (temporaryFile.size !== bytes.length) {
+      throw new Error(`Wrote ${temporaryFile.size} bytes of ${directory}/${name}. Expected ${bytes.length}.`);
+    }
     await temporaryFile.move(getFile(directory, name), { overwrite: true });
   },
 
@@ -35,5 +39,6 @@ export const phoneFileStore: FileStore = {
 
   deleteFile: (directory, name) => deleteAsync(getFile(directory, name).uri, { idempotent: true }),
   deleteDirectory: (directory) => deleteAsync(getDirectory(directory).uri, { idempotent: true }),
-  getFreeBytes: () => Promise.resolve(Paths.availableDiskSpace),
+  // `Paths.availableDiskSpace` omits the space that iOS frees on demand, and counts Android's reserved blocks.
+  getFreeBytes: getFreeDiskStorageAsync,
 };

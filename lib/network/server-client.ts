@@ -9,7 +9,8 @@ export interface ServerClient {
   getClipUrl(audioKey: string): string;
   getArchiveUrl(archiveKey: string): string;
   fetchContentVersion(): Promise<ContentVersion>;
-  fetchPackBytes(version: number): Promise<Uint8Array>;
+  /** On Android, a connection that drops midway resolves to truncated text. */
+  fetchPackText(version: number): Promise<string>;
   /** Resolves to whether the server stored `report`. Rejects when there is no response. */
   postReport(report: Report): Promise<boolean>;
 }
@@ -35,10 +36,10 @@ export function createServerClient(serverUrl: string): ServerClient {
         return contentVersionSchema.parse(await response.json());
       }),
 
-    fetchPackBytes: (version) =>
+    fetchPackText: (version) =>
       runWithTimeout(PACK_TIMEOUT_MS, async (signal) => {
         const response = await fetchSuccessful(`/content/pack/${version}`, signal);
-        return new Uint8Array(await response.arrayBuffer());
+        return response.text();
       }),
 
     postReport: (report) =>

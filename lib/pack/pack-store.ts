@@ -7,7 +7,7 @@ import type { ServerClient } from "../network/server-client";
 import type { PersistedStore, ReadonlyStore } from "../storage/persisted-store";
 import type { StoredFormat } from "../storage/stored-format";
 import { createTaskQueue } from "../task-queue";
-import { deleteOlderPackFiles, downloadPackFile, readPackFile } from "./pack-files";
+import { deleteOlderPackFiles, downloadPackFile, findLatestPackVersion, readPackFile } from "./pack-files";
 import { createPhrasebook, type Phrasebook } from "./phrasebook";
 import type { Catalog, Pack } from "./schema";
 
@@ -51,13 +51,20 @@ interface PackStoreDependencies {
 export async function openPackStore(dependencies: PackStoreDependencies): Promise<PackStore> {
   const { activeVersion, fileStore, server } = dependencies;
   const source = await selectPackSource(dependencies);
+  const storedPendingPack = await readPendingPack(fileStore, source.catalog.version);
   const { setState, ...store } = createStore<PackState>(() => ({
     catalog: source.catalog,
     phrasebook: null,
-    pendingPack: null,
+    pendingPack: storedPendingPack,
   }));
   const enqueueSwap = createTaskQueue();
   const enqueueCheck = createTaskQueue();
+
+  function deleteOlderPacks(): Promise<void> {
+    return deleteOlderPackFiles(fileStore, store.getState().catalog.version).catch(logFailure("Deleting older packs"));
+  }
+
+  void deleteOlderPacks();
 
   return {
     ...store,
@@ -89,7 +96,7 @@ export async function openPackStore(dependencies: PackStoreDependencies): Promis
           phrasebook: createPhrasebook(pack),
           pendingPack: pendingPack === pack ? null : pendingPack,
         }));
-        await deleteOlderPackFiles(fileStore, pack.version);
+        await deleteOlderPacks();
       }),
   };
 }
@@ -104,5 +111,16 @@ async function selectPackSource({ bundledPack, activeVersion, fileStore }: PackS
   } catch (error) {
     logFailure(`Reading pack version ${activeVersion.getState()}`)(error);
     return bundledPack;
+  }
+}
+
+/** An interrupted update must find its pack at launch, or its clips would count as unused. */
+async function readPendingPack(fileStore: FileStore, activeVersion: number): Promise<Pack | null> {
+  try {
+    const latestVersion = await findLatestPackVersion(fileStore);
+    return latestVersion > activeVersion ? await readPackFile(fileStore, latestVersion) : null;
+  } catch (error) {
+    logFailure("Reading the pending pack")(error);
+    return null;
   }
 }
