@@ -26,7 +26,7 @@ export function createLenientListSchema<Entry>(entrySchema: z.ZodMiniType<Entry>
 
 /**
  * Reads, migrates and validates a value. Invalid text is copied to a backup key, and the default is returned.
- * Rejects when the stored value may be intact: the storage failed, or a newer app wrote it.
+ * Rejects when the stored value may be intact: the storage or a migration failed, or a newer app wrote it.
  */
 export async function readStoredValue<Value>(storage: KeyValueStorage, format: StoredFormat<Value>): Promise<Value> {
   const text = await storage.getItem(format.key);
