@@ -30,30 +30,39 @@ export function createPremiumStore(
   const { setState, ...store } = createStore(computeState);
   cache.subscribe(() => setState(computeState));
 
-  function cacheEntitlement(entitlement: Entitlement): void {
-    cache.updateValue(() => entitlement).catch(logFailure("Caching the entitlement"));
+  // Responses can arrive out of order. A refresh is numbered when it starts, and a purchase or restore when it ends.
+  let lastSequenceNumber = 0;
+  let cachedSequenceNumber = 0;
+
+  function cacheEntitlement(entitlement: Entitlement | null | undefined, sequenceNumber: number): void {
+    if (entitlement && sequenceNumber > cachedSequenceNumber) {
+      cachedSequenceNumber = sequenceNumber;
+      cache.updateValue(() => entitlement).catch(logFailure("Caching the entitlement"));
+    }
   }
 
-  function applyGrant(entitlement: Entitlement | null | undefined): boolean {
-    if (!entitlement?.premium) {
+  async function refreshEntitlement(): Promise<void> {
+    // The cached entitlement may have become too old since the status was computed.
+    setState(computeState);
+    const sequenceNumber = ++lastSequenceNumber;
+    cacheEntitlement(await billing?.getEntitlement(), sequenceNumber);
+  }
+
+  async function purchasePlan(plan: Plan): Promise<boolean> {
+    const entitlement = await billing?.purchase(plan);
+    if (!entitlement) {
       return false;
     }
-    cacheEntitlement(entitlement);
-    return true;
+    cacheEntitlement(entitlement, ++lastSequenceNumber);
+    refreshEntitlement().catch(logFailure("Refreshing the entitlement"));
+    return entitlement.premium;
   }
 
-  return {
-    ...store,
-    async refreshEntitlement() {
-      setState(computeState);
-      const entitlementAtRequest = cache.getState();
-      const entitlement = await billing?.getEntitlement();
-      // A purchase that completed during the request is newer than this response.
-      if (entitlement && cache.getState() === entitlementAtRequest) {
-        cacheEntitlement(entitlement);
-      }
-    },
-    purchasePlan: async (plan) => applyGrant(await billing?.purchase(plan)),
-    restorePurchases: async () => applyGrant(await billing?.restore()),
-  };
+  async function restorePurchases(): Promise<boolean> {
+    const entitlement = await billing?.restore();
+    cacheEntitlement(entitlement, ++lastSequenceNumber);
+    return entitlement?.premium ?? false;
+  }
+
+  return { ...store, refreshEntitlement, purchasePlan, restorePurchases };
 }
