@@ -8,6 +8,8 @@ import { type Report, reportSchema } from "./schema";
 
 /** The delay after each failed attempt but the last, which makes five attempts. */
 const RETRY_DELAYS_MS = [3000, 15_000, 60_000, 300_000];
+/** The connectivity hint can stay false after the connection returns, so a report also retries while offline. */
+const OFFLINE_RETRY_DELAY_MS = 15_000;
 /** Android limits a stored value to about 2 MB. */
 const MAX_SENT_REPORT_COUNT = 100;
 
@@ -49,39 +51,59 @@ export function createReportQueue(
       .catch(logFailure("Storing a report's status"));
   }
 
+  function findReport(id: string): QueuedReport | undefined {
+    return store.getState().find((report) => report.id === id);
+  }
+
   async function sendReport(id: string): Promise<void> {
-    const report = store.getState().find((candidate) => candidate.id === id);
+    const report = findReport(id);
     if (report?.status !== "queued" || sendingIds.has(id)) {
       return;
     }
-    clearTimeout(retryTimers.get(id));
     sendingIds.add(id);
     const wasOnline = isOnline();
+    // Parsing removes the fields that stay on the device.
     const outcome = await server.postReport(reportSchema.parse(report)).then(
-      (isStored) => (isStored ? "stored" : "failed"),
-      () => (wasOnline && isOnline() ? "failed" : "offline"),
+      (isStored) => (isStored ? "stored" : "refused"),
+      () => (wasOnline && isOnline() ? "unreachable" : "offline"),
     );
     sendingIds.delete(id);
 
     if (outcome === "stored") {
+      cancelRetry(id);
       updateReport(id, { status: "sent" });
-    } else if (outcome === "failed") {
+    } else if (outcome === "refused") {
       recordFailedAttempt(report);
-    } else if (isOnline()) {
-      // The connection returned during the request.
-      await sendReport(id);
+    } else if (retryTimers.has(id)) {
+      // This request ran ahead of its retry. Counting it would let a burst of network events spend every attempt.
+      return;
+    } else if (outcome === "unreachable") {
+      recordFailedAttempt(report);
+    } else {
+      scheduleRetry(id, OFFLINE_RETRY_DELAY_MS);
     }
   }
 
   function recordFailedAttempt({ id, attemptCount }: QueuedReport): void {
     const delayMs = RETRY_DELAYS_MS[attemptCount];
     updateReport(id, { attemptCount: attemptCount + 1, status: delayMs === undefined ? "failed" : "queued" });
+    cancelRetry(id);
     if (delayMs !== undefined) {
-      retryTimers.set(
-        id,
-        setTimeout(() => void sendReport(id), delayMs),
-      );
+      scheduleRetry(id, delayMs);
     }
+  }
+
+  function scheduleRetry(id: string, delayMs: number): void {
+    const timer = setTimeout(() => {
+      retryTimers.delete(id);
+      void sendReport(id);
+    }, delayMs);
+    retryTimers.set(id, timer);
+  }
+
+  function cancelRetry(id: string): void {
+    clearTimeout(retryTimers.get(id));
+    retryTimers.delete(id);
   }
 
   return {
@@ -95,8 +117,10 @@ export function createReportQueue(
       return writePromise;
     },
     retryReport(id) {
-      updateReport(id, { status: "queued", attemptCount: 0 });
-      void sendReport(id);
+      if (findReport(id)?.status === "failed") {
+        updateReport(id, { status: "queued", attemptCount: 0 });
+        void sendReport(id);
+      }
     },
     sendQueuedReports() {
       store.getState().forEach(({ id }) => void sendReport(id));
