@@ -1,5 +1,4 @@
 import type { SearchDocument } from "./documents";
-import type { SearchIndex } from "./search-index";
 import type { Match } from "./spelling-matches";
 
 export interface WeightedTerm {
@@ -16,17 +15,21 @@ export interface Hit {
   lastMatchedTerm: WeightedTerm;
 }
 
-/** Returns the hits in pack order. */
-export function scoreDocuments({ documents }: SearchIndex, terms: WeightedTerm[]): Hit[] {
+/** Returns the hits in pack order. Matches whose ids lie beyond `documents` are ignored. */
+export function scoreDocuments(documents: SearchDocument[], terms: WeightedTerm[]): Hit[] {
   const hitsById = new Array<Hit | undefined>(documents.length);
   for (const term of terms) {
     // Only a term's first match in a document counts, so the best ones go first.
     for (const { documentIds, quality } of [...term.matches].sort((a, b) => b.quality - a.quality)) {
       const score = term.weight * quality;
       for (const id of documentIds) {
+        const searchDocument = documents[id];
+        if (!searchDocument) {
+          continue;
+        }
         const hit = hitsById[id];
         if (!hit) {
-          hitsById[id] = { searchDocument: documents[id]!, score, matchedTermCount: 1, lastMatchedTerm: term };
+          hitsById[id] = { searchDocument, score, matchedTermCount: 1, lastMatchedTerm: term };
         } else if (hit.lastMatchedTerm !== term) {
           hit.score += score;
           hit.matchedTermCount++;

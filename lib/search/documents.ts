@@ -55,7 +55,7 @@ function* listWordDocuments(word: Word): Generator<SearchDocument> {
   const priority = 0.4 * Math.min(1, word.phraseIds.length / FREQUENT_WORD_PHRASE_COUNT);
   const primaryTarget: SearchTarget = { kind: "word", item: word, priority: priority + 0.6 };
   const secondaryTarget: SearchTarget = { kind: "word", item: word, priority };
-  const senses = word.english.split(/[,;(]/);
+  const senses = word.english.split(/[,;]/);
   yield createGeorgianDocument(primaryTarget, word.georgian);
   for (const [senseIndex, sense] of senses.entries()) {
     yield createEnglishDocument(senseIndex === 0 ? primaryTarget : secondaryTarget, sense);
@@ -73,7 +73,11 @@ export function getComparableText(phrase: Phrase): string {
   return phrase.georgian.replace(/[.,!]/g, "");
 }
 
+/** Lists the words' documents first, which `SearchIndex.wordDocuments` relies on. */
 export function* listDocuments(pack: Pack): Generator<SearchDocument> {
+  for (const word of pack.words) {
+    yield* listWordDocuments(word);
+  }
   for (const situation of pack.situations) {
     yield* listSituationDocuments(situation);
   }
@@ -81,8 +85,5 @@ export function* listDocuments(pack: Pack): Generator<SearchDocument> {
     for (const [indexInSituation, phrase] of phrases.entries()) {
       yield* listPhraseDocuments(phrase, indexInSituation);
     }
-  }
-  for (const word of pack.words) {
-    yield* listWordDocuments(word);
   }
 }

@@ -65,7 +65,7 @@ function getRelevance(hit: Hit, queryKeys: string[]): number {
 export function scoreItems(index: SearchIndex, terms: QueryTerm[]): ItemScores {
   const scores: ItemScores = { situations: new Map(), phrases: new Map(), words: new Map() };
   const queryKeys = terms.map((term) => getEnglishKey(term.token));
-  const hits = scoreDocuments(index, weighTerms(index, terms)).filter(
+  const hits = scoreDocuments(index.documents, weighTerms(index, terms)).filter(
     (hit) => hit.matchedTermCount === terms.length || hit.score >= MIN_HIT_SCORE,
   );
   for (const hit of hits) {

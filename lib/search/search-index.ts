@@ -15,6 +15,8 @@ export type TypoTree = SearchableMap<readonly number[]>;
 export interface SearchIndex {
   /** A document's id is its index in this array. */
   documents: SearchDocument[];
+  /** The start of `documents`, so the same ids apply. */
+  wordDocuments: SearchDocument[];
   english: Vocabulary;
   englishStems: Vocabulary;
   englishTypoTree: TypoTree;
@@ -53,6 +55,7 @@ function* buildSearchIndex(pack: Pack): Generator<void, SearchIndex> {
   const freePhrases = pack.phrases.filter((phrase) => phrase.isFree);
   return {
     documents,
+    wordDocuments: documents.filter(({ target }) => target.kind === "word"),
     english,
     englishStems: yield* english.convertKeys(getStemKey),
     englishTypoTree: yield* buildTypoTree(english),

@@ -30,7 +30,7 @@ export function searchPhrasebook(index: SearchIndex, query: string): SearchResul
 export function searchWords(index: SearchIndex, query: string): Word[] {
   const terms = parseStrictQuery(index, query).map(({ matches }) => ({ matches, weight: 1 }));
   const scores: ScoreMap<Word> = new Map();
-  for (const { searchDocument, score, matchedTermCount } of scoreDocuments(index, terms)) {
+  for (const { searchDocument, score, matchedTermCount } of scoreDocuments(index.wordDocuments, terms)) {
     const { target, keys } = searchDocument;
     if (target.kind === "word" && matchedTermCount === terms.length) {
       keepBestScore(scores, target.item, score + TIE_BREAKER_WEIGHT * (2 / keys.length + target.priority));
