@@ -33,7 +33,7 @@ const command = fc.record({
     "reconnect",
     "reconnect",
   ),
-  interruption: fc.constantFrom("kill", "pause", "goOffline", "failStep", "none", "none"),
+  interruption: fc.constantFrom("kill", "pause", "goOffline", "failStep", "failActivation", "none", "none"),
   stepNumber: fc.integer({ min: 1, max: 20 }),
 });
 
@@ -74,6 +74,7 @@ async function startRun() {
     pause: () => app.download.send({ type: "PAUSE" }),
     goOffline: server.goOffline,
     failStep: () => Promise.reject(new Error("EIO")),
+    failActivation: () => phone.failStep("set alaverdi.pack"),
     none: () => {},
   };
 
