@@ -52,6 +52,10 @@
   usage: Also does the work of "myself" and "yourself", as in თავს კარგად ვგრძნობ, I feel well. თავი დამანებეთ means leave me alone.
   forms:
     თავს: oneself, head (as the object)
+- id: tavis-kala
+  ka: თავის ქალა
+  en: skull
+  usage: თავის means "of the head" here and never changes. Endings go on ქალა.
 - id: tvali
   ka: თვალი
   en: eye; wheel
@@ -72,6 +76,10 @@
   forms:
     თმაა: there's a hair
     თმის: of hair
+- id: idaqvi
+  ka: იდაყვი
+  en: elbow
+  usage: The ყ is made far back in the throat, and the ვ after it sounds close to w.
 - id: kani
   ka: კანი
   en: skin
@@ -83,10 +91,26 @@
   forms:
     კბილის: of a tooth
     კბილს: tooth (as the object)
+- id: kiseri
+  ka: კისერი
+  en: neck
+  usage: The ე drops out in კისრის. For a sore throat, use ყელი instead.
+- id: kochi
+  ka: კოჭი
+  en: ankle
+  usage: Also a reel for thread. Keep it apart from კუჭი, the stomach.
+- id: kunti
+  ka: კუნთი
+  en: muscle
+  usage: After a hard walk you might say კუნთები მტკივა, "my muscles ache".
 - id: medzineba
   ka: მეძინება
   en: I'm sleepy
   usage: The მე- and -ება express an urge that comes over you. Ask a friend or a child გეძინება?
+- id: mushti
+  ka: მუშტი
+  en: fist
+  usage: One letter away from ბუშტი, a balloon.
 - id: mutseli
   ka: მუცელი
   en: stomach, belly
@@ -97,6 +121,10 @@
   ka: მუხლი
   en: knee
   usage: The same word means an article of a law or a contract.
+- id: mkhari
+  ka: მხარი
+  en: shoulder
+  usage: Loses its ა in the plural, მხრები. One letter away is მხარე, side.
 - id: mkhedveloba
   ka: მხედველობა
   en: eyesight; vision
@@ -146,6 +174,18 @@
     სძინავთ: they sleep
     გეძინათ: you slept (polite)
     მეძინა: I slept
+- id: terpi
+  ka: ტერფი
+  en: foot
+  usage: The exact word for the part below the ankle. In everyday speech ფეხი serves for both leg and foot.
+- id: tvini
+  ka: ტვინი
+  en: brain
+  usage: Concussion is ტვინის შერყევა, "shaking of the brain", and bone marrow is ძვლის ტვინი.
+- id: tuchi
+  ka: ტუჩი
+  en: lip
+  usage: The pair are ტუჩები. The mouth as a whole is პირი.
 - id: pekhi
   ka: ფეხი
   en: foot, leg
@@ -153,6 +193,10 @@
   forms:
     ფეხზე: on, to one's feet; (shoes) off the feet
     ფეხით: on foot; with the feet
+- id: piltvi
+  ka: ფილტვი
+  en: lung
+  usage: Pneumonia is commonly called ფილტვების ანთება, "inflammation of the lungs".
 - id: prchkhili
   ka: ფრჩხილი
   en: nail (finger or toe)
@@ -177,6 +221,14 @@
   usage: ყური მიგდე, literally "throw me an ear", means "listen to me". Earphones are ყურსასმენები.
   forms:
     ყურზე: on the ear
+- id: tskhviri
+  ka: ცხვირი
+  en: nose
+  usage: One vowel away from ცხვარი, sheep. A handkerchief is a ცხვირსახოცი, "nose-wiper".
+- id: dzvali
+  ka: ძვალი
+  en: bone
+  usage: Drops its ა in ძვლის and ძვლები. A fish bone has its own word, ფხა.
 - id: dzili
   ka: ძილი
   en: sleep

@@ -20,10 +20,18 @@
   usage: At a pharmacy it means cotton wool. For cotton clothes, put ბამბის before the noun.
   forms:
     ბამბაა: it's cotton
+- id: bapta
+  ka: ბაფთა
+  en: bow (of ribbon)
+  usage: Tied in the hair or on a present. The ribbon itself is ლენტი.
 - id: bechedi-ring
   ka: ბეჭედი
   en: ring
   usage: Loses its second ე in ბეჭდის and ბეჭდები. The same word means an official stamp.
+- id: botasi
+  ka: ბოტასი
+  en: trainer (shoe)
+  usage: The everyday word, often in the plural ბოტასები. Shops also write სპორტული ფეხსაცმელი.
 - id: gavikhado
   ka: გავიხადო
   en: shall I take off
@@ -98,12 +106,24 @@
   usage: In everyday speech it can be a skirt too, though the exact word for that is ქვედაბოლო.
   forms:
     კაბის: of a dress
+- id: kepi
+  ka: კეპი
+  en: peaked cap
+  usage: Only a cap with a peak. The general word for anything worn as a hat is ქუდი.
 - id: maisuri
   ka: მაისური
   en: T-shirt
   usage: Also a vest or a sports jersey. A shirt with buttons is პერანგი.
   forms:
     მაისურის: of a T-shirt
+- id: majis-saati
+  ka: მაჯის საათი
+  en: wristwatch
+  usage: მაჯა is the wrist. Plain საათი will do when it is clear that you do not mean a clock.
+- id: mzis-satvale
+  ka: მზის სათვალე
+  en: sunglasses
+  usage: Literally "the sun's glasses". One pair is singular in Georgian.
 - id: minankari
   ka: მინანქარი
   en: enamel
@@ -132,18 +152,30 @@
   ka: მოქსოვილი
   en: woven, knitted
   usage: Georgian has one verb for weaving and knitting, so this fits carpets and socks alike. ხელით მოქსოვილი means made by hand.
+- id: nabadi
+  ka: ნაბადი
+  en: nabadi (felt cloak)
+  usage: A heavy, square-shouldered cloak that shepherds also sleep in. The word names the felt itself too.
 - id: namushevari
   ka: ნამუშევარი
   en: piece of work
   usage: The finished thing that an artist or craftsperson has made. Work still to be done is სამუშაო.
   forms:
     ნამუშევარია: it's a piece of work
+- id: narti
+  ka: ნართი
+  en: yarn
+  usage: Literally "what has been spun". Knitters also ask for საქსოვი ძაფი, "knitting thread".
 - id: okro
   ka: ოქრო
   en: gold
   usage: Also a pet name for a child or loved one. A skilful person has ოქროს ხელები, "golden hands".
   forms:
     ოქროს: golden, of gold
+- id: palto
+  ka: პალტო
+  en: coat, overcoat
+  usage: A long coat of heavy cloth. A short or padded one is a ქურთუკი.
 - id: perangi
   ka: პერანგი
   en: shirt
@@ -172,10 +204,26 @@
   usage: Unlike the English word it can be counted, so shops advertise the plural სამკაულები.
   forms:
     სამკაულები: jewellery (several pieces)
+- id: sandali
+  ka: სანდალი
+  en: sandal
+  usage: The second ა drops out in the plural, სანდლები.
+- id: satsurao-kostiumi
+  ka: საცურაო კოსტიუმი
+  en: swimsuit
+  usage: Literally "suit for swimming". By itself კოსტიუმი is a formal suit or a costume.
 - id: satsvimari
   ka: საწვიმარი
   en: raincoat
   usage: Literally "for rain", from წვიმა. An umbrella is ქოლგა.
+- id: svanuri-kudi
+  ka: სვანური ქუდი
+  en: Svan cap
+  usage: A round felt cap from Svaneti, usually grey, with cords crossing over the crown.
+- id: sviteri
+  ka: სვიტერი
+  en: jumper, sweater
+  usage: The kind pulled over the head. A cardigan is a ჟაკეტი.
 - id: sinji
   ka: სინჯი
   en: hallmark; sample
@@ -198,6 +246,10 @@
   usage: A woollen kilim with no pile, a craft of Tusheti among other regions. A pile carpet is ხალიჩა.
   forms:
     ფარდაგია: it's a rug
+- id: papakhi
+  ka: ფაფახი
+  en: papakha (sheepskin hat)
+  usage: Worn by men across the Caucasus. Both p sounds are the breathy ფ.
 - id: pekhsatsmeli
   ka: ფეხსაცმელი
   en: shoes, shoe
@@ -205,10 +257,18 @@
   forms:
     ფეხსაცმელს: from the shoe; shoe (as the object)
     ფეხსაცმლის: of shoes
+- id: kamari
+  ka: ქამარი
+  en: belt
+  usage: The second ა drops out in ქამრის. A seat belt is usually ღვედი.
 - id: kvedabolo
   ka: ქვედაბოლო
   en: skirt
   usage: Literally "lower end". Many churches keep wrap-around ones at the door for women in trousers.
+- id: kindzistavi
+  ka: ქინძისთავი
+  en: pin
+  usage: Literally "coriander's head", from ქინძი and თავი.
 - id: kolga
   ka: ქოლგა
   en: umbrella
@@ -274,6 +334,14 @@
   usage: Takes an adverb for the manner of dress, as in თბილად ჩაცმული (warmly dressed).
   forms:
     ჩაცმულს: dressed (said of the object)
+- id: chekma
+  ka: ჩექმა
+  en: boot (tall)
+  usage: A boot that rises up the leg. Wellingtons are რეზინის ჩექმები.
+- id: chokha
+  ka: ჩოხა
+  en: chokha (traditional coat)
+  usage: A man's wool coat with a row of cartridge holders on each side of the chest, worn today at weddings and by dancers.
 - id: chusti
   ka: ჩუსტი
   en: slipper
@@ -300,6 +368,10 @@
   usage: A carpet with a pile. The flat-woven kind is ფარდაგი.
   forms:
     ხალიჩის: of a carpet
+- id: khanjali
+  ka: ხანჯალი
+  en: dagger
+  usage: The straight, double-edged dagger worn at the front of the belt with a chokha.
 - id: kheltatmani
   ka: ხელთათმანი
   en: glove
@@ -312,3 +384,11 @@
   usage: ხელი (hand) joined to the root of კეთება (making). Craft stalls advertise ხელნაკეთი ნივთები.
   forms:
     ხელნაკეთია: it's handmade
+- id: jinsi
+  ka: ჯინსი
+  en: jeans
+  usage: Singular in Georgian, and also the name of denim, as in ჯინსის ქურთუკი.
+- id: halstukhi
+  ka: ჰალსტუხი
+  en: tie
+  usage: From the German Halstuch, "neck cloth".

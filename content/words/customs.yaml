@@ -289,6 +289,10 @@
   forms:
     თბილისობაზე: at, to Tbilisoba
     თბილისობას: Tbilisoba (as the object)
+- id: tovlis-babua
+  ka: თოვლის ბაბუა
+  en: Father Christmas
+  usage: Literally "snow grandfather". He brings his presents at New Year rather than at Christmas.
 - id: iubilari
   ka: იუბილარი
   en: person being celebrated
@@ -349,6 +353,10 @@
   ka: მეკვლე
   en: first-footer
   usage: The first person over the threshold at New Year, who brings sweets and the year's luck. From კვალი, footprint.
+- id: mecheti
+  ka: მეჩეთი
+  en: mosque
+  usage: Tbilisi's stands just above the sulphur baths, and Sunni and Shia Muslims both pray in it.
 - id: mejvare
   ka: მეჯვარე
   en: best man; maid of honour
@@ -517,6 +525,10 @@
     საჩუქარია: it's a present
     საჩუქრად: as a present
     საჩუქრებია: they're presents
+- id: sinagoga
+  ka: სინაგოგა
+  en: synagogue
+  usage: Tbilisi, Kutaisi and Oni each have a historic one. A Jewish person is ებრაელი.
 - id: stumartmoqvare
   ka: სტუმართმოყვარე
   en: hospitable

@@ -18,6 +18,14 @@
   ka: აჯიკა
   en: ajika (chilli paste)
   usage: A hot, salty paste of chilli, garlic and spices from Samegrelo and Abkhazia. It comes red or green, and also as a dry mix.
+- id: barkali
+  ka: ბარკალი
+  en: leg (of poultry or meat)
+  usage: "A butcher's word: a chicken leg is ქათმის ბარკალი. Your own leg is ფეხი."
+- id: bati-buti
+  ka: ბატი-ბუტი
+  en: popcorn
+  usage: The home-grown name. At the cinema you will also see პოპკორნი.
 - id: brinji
   ka: ბრინჯი
   en: rice
@@ -46,6 +54,10 @@
   ka: დესერტი
   en: dessert
   usage: The menu word. At home, cakes and sweets are more often called ტკბილეული.
+- id: erbokvertskhi
+  ka: ერბოკვერცხი
+  en: fried eggs
+  usage: Joins ერბო, clarified butter, and კვერცხი, egg. The eggs may be left whole or beaten.
 - id: ekvsnachriani
   ka: ექვსნაჭრიანი
   en: six-slice
@@ -123,10 +135,18 @@
   usage: The standard salad, served with or without a walnut dressing. Only the second word takes endings, and its last ო turns into ვ before -ის.
   forms:
     კიტრი-პომიდვრის: of cucumber and tomato
+- id: konservi
+  ka: კონსერვი
+  en: tinned food
+  usage: Not jam, despite the sound. Put the contents first, as in თევზის კონსერვი, tinned fish.
 - id: kreveti
   ka: კრევეტი
   en: prawn
   usage: Covers shrimps of any size. Menus list them under ზღვის პროდუქტები, seafood.
+- id: kruasani
+  ka: კრუასანი
+  en: croissant
+  usage: Spelt by its French sound, with no t. A chocolate one is შოკოლადის კრუასანი.
 - id: kubdari
   ka: კუბდარი
   en: kubdari (Svan meat bread)
@@ -170,6 +190,10 @@
   ka: მიდია
   en: mussel
   usage: Found on menus along the Black Sea coast, usually in the plural მიდიები.
+- id: muraba
+  ka: მურაბა
+  en: fruit preserve, jam
+  usage: Whole fruit or large pieces in syrup, eaten with a spoon beside tea. Jam for spreading is ჯემი.
 - id: mtsvadi
   ka: მწვადი
   en: mtsvadi (shashlik, skewered meat)
@@ -199,6 +223,14 @@
   ka: ნაყინი
   en: ice cream
   usage: Shares its root with ყინული (ice). The flavour comes first, as in შოკოლადის ნაყინი.
+- id: nigvziani-badrijani
+  ka: ნიგვზიანი ბადრიჯანი
+  en: aubergine with walnuts
+  usage: Fried slices spread with walnut paste and served cold. Menus also list it as ბადრიჯანი ნიგვზით.
+- id: ortskhobila
+  ka: ორცხობილა
+  en: biscuit
+  usage: Literally "twice baked", just like the word biscuit. It covers rusks too.
 - id: ojakhuri
   ka: ოჯახური
   en: ojakhuri, fried meat and potatoes
@@ -213,6 +245,10 @@
   ka: პილპილი
   en: pepper (the spice)
   usage: Black pepper is შავი პილპილი. Chillies and sweet peppers are usually called წიწაკა.
+- id: pitsa
+  ka: პიცა
+  en: pizza
+  usage: The single letter ც spells the "ts" in the middle. One slice is ერთი ნაჭერი.
 - id: produkti
   ka: პროდუქტი
   en: product, foodstuff
@@ -264,6 +300,10 @@
   forms:
     საჭმელში: in, into the food
     საჭმლით: with, from food
+- id: sendvichi
+  ka: სენდვიჩი
+  en: sandwich
+  usage: The closed kind. A single slice of bread with a topping is a ბუტერბროდი.
 - id: soia
   ka: სოია
   en: soya
@@ -276,6 +316,10 @@
   usage: The general word. Georgian sauces are ordered by their own names, such as ტყემალი (sour plum) and ბაჟე (walnut).
   forms:
     სოუსში: in the sauce
+- id: spageti
+  ka: სპაგეტი
+  en: spaghetti
+  usage: Only the long, thin kind. The everyday word for pasta of any shape is მაკარონი.
 - id: suki
   ka: სუკი
   en: fillet, tenderloin
@@ -300,6 +344,10 @@
   usage: A collective word for cakes, chocolate and all sweet things, so it stays singular. One wrapped sweet is კანფეტი.
   forms:
     ტკბილეულს: sweets (as the object)
+- id: tolma
+  ka: ტოლმა
+  en: tolma (stuffed leaves)
+  usage: Mince and rice rolled in vine or cabbage leaves, often served with matsoni and garlic.
 - id: torti
   ka: ტორტი
   en: cake
@@ -320,6 +368,10 @@
   ka: ფარში
   en: mince
   usage: The everyday word for minced meat. Its last letters belong to the stem and are not the ending -ში, in.
+- id: pelamushi
+  ka: ფელამუში
+  en: pelamushi (grape pudding)
+  usage: Grape juice boiled with maize flour and left to set. It is served cold, often with walnuts.
 - id: penovani
   ka: ფენოვანი
   en: puff-pastry, layered
@@ -335,6 +387,10 @@
   ka: ფხალი
   en: pkhali (vegetable and walnut paste)
   usage: A cold starter named by its vegetable, as in ისპანახის ფხალი (spinach) or ჭარხლის ფხალი (beetroot). It nearly always contains walnuts.
+- id: kababi
+  ka: ქაბაბი
+  en: kebab (minced meat)
+  usage: Spiced mince grilled on a skewer and wrapped in thin bread. Chunks of meat on a skewer are მწვადი.
 - id: katami
   ka: ქათამი
   en: chicken
@@ -367,6 +423,10 @@
   ka: ღვეზელი
   en: pasty, pie
   usage: A filled pastry, often long and fried, sold at bakery windows. The filling comes first, as in კარტოფილის (potato) or ხორცის (meat).
+- id: ghomi
+  ka: ღომი
+  en: ghomi (maize porridge)
+  usage: A staple of Samegrelo, eaten in place of bread. Slices of sulguni are pushed into it to melt.
 - id: qveli
   ka: ყველი
   en: cheese
@@ -469,3 +529,7 @@
     ხორცით: with meat
     ხორცის: of meat
     ხორცს: meat (as the object)
+- id: hamburgeri
+  ka: ჰამბურგერი
+  en: hamburger
+  usage: Menus often shorten it to ბურგერი.

@@ -80,6 +80,10 @@
   ka: დოქი
   en: jug
   usage: 'Traditionally of clay, and what house wine is brought in. Order with no word for "of": ერთი დოქი ღვინო.'
+- id: vazi
+  ka: ვაზი
+  en: grapevine
+  usage: The plant itself. Its fruit is ყურძენი and a field of vines is ვენახი.
 - id: venakhi
   ka: ვენახი
   en: vineyard
@@ -221,6 +225,10 @@
   ka: უშაქროდ
   en: without sugar
   usage: შაქარი inside the frame უ-…-ოდ, "without". Say it as you order Turkish coffee, because the sugar goes in before brewing.
+- id: piala
+  ka: ფიალა
+  en: drinking bowl
+  usage: A shallow bowl without a handle, often of clay, from which wine is drunk at a feast.
 - id: karvisperi
   ka: ქარვისფერი
   en: amber (colour)

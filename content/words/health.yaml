@@ -385,6 +385,10 @@
   forms:
     ლინზები: lenses
     ლინზების: of, for lenses
+- id: malamo
+  ka: მალამო
+  en: ointment
+  usage: A medicine for rubbing on. A cosmetic cream is კრემი.
 - id: mamtsivnebs
   ka: მამცივნებს
   en: I have the shivers
@@ -417,6 +421,10 @@
   ka: მეხვევა
   en: it spins (of my head)
   usage: The set phrase თავბრუ მეხვევა means "I feel dizzy". A doctor asks თავბრუ გეხვევათ?
+- id: mikrobi
+  ka: მიკრობი
+  en: germ
+  usage: Mostly met in the plural, მიკრობები. A virus is ვირუსი.
 - id: miligrami
   ka: მილიგრამი
   en: milligram
@@ -536,6 +544,10 @@
   usage: Said with "ts" in the middle. To report an allergy, add -ზე and follow it with ალერგია მაქვს.
   forms:
     პენიცილინზე: to penicillin (of an allergy)
+- id: pirbade
+  ka: პირბადე
+  en: face mask
+  usage: Built from პირი, mouth or face, and ბადე, net. A carnival mask is ნიღაბი.
 - id: prezervativi
   ka: პრეზერვატივი
   en: condom
@@ -606,6 +618,10 @@
   ka: სიცხე
   en: fever; heat
   usage: With მაქვს it is a fever, while სიცხეა describes a hot day. Temperatures are given in Celsius.
+- id: smenis-aparati
+  ka: სმენის აპარატი
+  en: hearing aid
+  usage: Literally "device of hearing", from სმენა. Its battery is an ელემენტი.
 - id: stomatologi
   ka: სტომატოლოგი
   en: dentist
@@ -683,6 +699,10 @@
   ka: ყაბზობა
   en: constipation
   usage: You "have" it, with მაქვს. Pharmacists and medicine leaflets also call it შეკრულობა.
+- id: qavarjeni
+  ka: ყავარჯენი
+  en: crutch
+  usage: Ask for a pair in the plural, ყავარჯნები, where the ე of the stem drops out.
 - id: qru
   ka: ყრუ
   en: deaf

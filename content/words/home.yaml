@@ -41,6 +41,10 @@
     ბინაში: in, to the flat
     ბინიდან: from the flat
     ბინის: of the flat
+- id: boklomi
+  ka: ბოქლომი
+  en: padlock
+  usage: Only the kind that hangs. A lock built into a door is საკეტი.
 - id: gaatavisuplot
   ka: გაათავისუფლოთ
   en: (that) you vacate (polite)
@@ -137,6 +141,10 @@
   usage: Loses its ა in დერეფნის. At customs it is the red or green channel.
   forms:
     დერეფნის: of the corridor
+- id: divani
+  ka: დივანი
+  en: sofa
+  usage: Any sofa, not just a backless divan. One that opens into a bed is გასაშლელი დივანი.
 - id: ezo
   ka: ეზო
   en: courtyard, yard
@@ -242,6 +250,10 @@
     მაგიდაზე: on the table
     მაგიდები: tables
     მაგიდის: of a table
+- id: maghvidzara
+  ka: მაღვიძარა
+  en: alarm clock
+  usage: Literally "waker", with the same root as გამაღვიძეთ, "wake me". It is the alarm on a phone too.
 - id: matsivari
   ka: მაცივარი
   en: fridge
@@ -404,6 +416,10 @@
   forms:
     სართულზე: on, to the floor
     სართულზეა: it's on the floor, deck
+- id: sarke
+  ka: სარკე
+  en: mirror
+  usage: On a wall or on a car. The ე stays in სარკეში, "in the mirror", but goes in სარკის.
 - id: sastumro
   ka: სასტუმრო
   en: hotel
@@ -448,6 +464,10 @@
   ka: სეიფი
   en: safe
   usage: Only the strongbox. Safe as the opposite of dangerous is უსაფრთხო.
+- id: skami
+  ka: სკამი
+  en: chair
+  usage: Also a stool or a bench. An armchair is სავარძელი.
 - id: terasa
   ka: ტერასა
   en: terrace
@@ -476,6 +496,10 @@
     ფანჯარასთან: by the window
     ფანჯრები: windows
     ფანჯრის: of the window
+- id: parda
+  ka: ფარდა
+  en: curtain
+  usage: At a window or on a stage. The final ა goes in the plural, ფარდები.
 - id: kira
   ka: ქირა
   en: rent

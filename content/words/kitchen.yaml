@@ -139,6 +139,10 @@
   usage: With a knife is დანით. Cutlery is დანა-ჩანგალი, "knife-fork".
   forms:
     დანას: knife (as the object)
+- id: dana-changali
+  ka: დანა-ჩანგალი
+  en: cutlery, knife and fork
+  usage: Literally "knife-fork". Only the second half takes endings.
 - id: dapa
   ka: დაფა
   en: board
@@ -222,6 +226,10 @@
     კერძია: it's a dish
     კერძს: dish (as the object)
     კერძში: in the dish
+- id: ketsi
+  ka: კეცი
+  en: ketsi (clay pan)
+  usage: Food is baked in it and brought to the table sizzling. On a menu, სოკო კეცზე is mushrooms cooked this way.
 - id: kveba
   ka: კვება
   en: meals, board; nutrition
@@ -538,6 +546,10 @@
   ka: ხმელი
   en: dried; dry
   usage: For herbs, bread and wood that have dried out. ხმელი სუნელი is a blend of dried herbs and spices, while dry wine is მშრალი.
+- id: jami
+  ka: ჯამი
+  en: bowl
+  usage: At the foot of a bill, the same word means "total".
 - id: halali
   ka: ჰალალი
   en: halal

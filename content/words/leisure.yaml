@@ -8,6 +8,14 @@
   ka: აგვყევით
   en: join in with us (polite)
   usage: Literally "follow us up", and said to draw someone into a song or a dance. One singer alone would say ამყევით.
+- id: akordeoni
+  ka: აკორდეონი
+  en: accordion
+  usage: The smaller folk instrument that accompanies dances is the გარმონი.
+- id: ankesi
+  ka: ანკესი
+  en: fishing rod
+  usage: Means the hook as well as the whole rod. Fishing is თევზაობა.
 - id: audiogidi
   ka: აუდიოგიდი
   en: audio guide
@@ -39,6 +47,10 @@
   ka: ბურთი
   en: ball
   usage: "Found inside the names of games: ფეხბურთი (football) and კალათბურთი (basketball)."
+- id: bushti
+  ka: ბუშტი
+  en: balloon
+  usage: Also a bubble. At the doctor's, შარდის ბუშტი is the bladder.
 - id: gaagore
   ka: გააგორე
   en: roll it (familiar)
@@ -62,6 +74,10 @@
   ka: გავერთეთ
   en: we had fun
   usage: Its noun is გართობა, entertainment. To tell friends to have fun, say გაერთეთ.
+- id: gazeti
+  ka: გაზეთი
+  en: newspaper
+  usage: Related to the English "gazette". A magazine is ჟურნალი.
 - id: gamopena
   ka: გამოფენა
   en: exhibition
@@ -125,6 +141,10 @@
   usage: It looks plural but is singular, so "beginners" is დამწყებები.
   forms:
     დამწყებებისთვის: for beginners
+- id: doli
+  ka: დოლი
+  en: doli (hand drum)
+  usage: Held under the arm and beaten with the hands, it drives the rhythm of Georgian dances.
 - id: ekskursia
   ka: ექსკურსია
   en: guided tour, excursion
@@ -148,6 +168,10 @@
   usage: Shota Rustaveli's epic poem from the time of Queen Tamar. Georgians learn passages at school and quote its lines as proverbs.
   forms:
     ვეფხისტყაოსანს: The Knight in the Panther's Skin (as the object)
+- id: violino
+  ka: ვიოლინო
+  en: violin
+  usage: 'Georgians play "on" an instrument: ვიოლინოზე უკრავს, he or she plays the violin.'
 - id: vitsekvot
   ka: ვიცეკვოთ
   en: let's dance
@@ -177,6 +201,10 @@
     ვითამაშოთ: let's play; shall we play
     ითამაშეთ: play (to several people)
     ითამაშონ: let them play
+- id: tasi
+  ka: თასი
+  en: cup, trophy
+  usage: Also a ceremonial drinking bowl, but never a teacup. The World Cup is მსოფლიო თასი.
 - id: teatri
   ka: თეატრი
   en: theatre
@@ -205,6 +233,14 @@
   ka: ინსტრუქტორი
   en: instructor, trainer
   usage: Teaches a practical skill such as skiing or driving. A school or language teacher is მასწავლებელი.
+- id: ioga
+  ka: იოგა
+  en: yoga
+  usage: Starts with ი, since the modern alphabet has no letter for the y sound.
+- id: kalatburti
+  ka: კალათბურთი
+  en: basketball
+  usage: Put together as in English, from კალათა, basket, and ბურთი, ball.
 - id: kamateli
   ka: კამათელი
   en: dice
@@ -235,6 +271,10 @@
   forms:
     კონცერტზე: to, at the concert
     კონცერტის: of, for the concert
+- id: krivi
+  ka: კრივი
+  en: boxing
+  usage: A boxer is a მოკრივე. Keep it apart from ქვრივი, widow.
 - id: kultura
   ka: კულტურა
   en: culture
@@ -249,16 +289,32 @@
   usage: A puppet on strings, as at Rezo Gabriadze's theatre in old Tbilisi. A doll or any other puppet is თოჯინა.
   forms:
     მარიონეტების: of puppets
+- id: medali
+  ka: მედალი
+  en: medal
+  usage: A gold one is ოქროს მედალი. The ა drops out in the plural, მედლები.
+- id: mikroponi
+  ka: მიკროფონი
+  en: microphone
+  usage: The first syllable sounds like "me", not "my", and the ფ is a p.
 - id: moviget
   ka: მოვიგეთ
   en: we won
   usage: 'Its opposite has the same root with a different opening: წავაგეთ is "we lost".'
   forms:
     მოიგო: he, she won
+- id: momgherali
+  ka: მომღერალი
+  en: singer
+  usage: A man or a woman. It shares its root with სიმღერა, song.
 - id: mousvit
   ka: მოუსვით
   en: paddle, row (as a command)
   usage: Literally "give it a stroke", with the oar understood. Away from a boat it can be a rude "clear off".
+- id: motsekvave
+  ka: მოცეკვავე
+  en: dancer
+  usage: You can see ცეკვა, dance, in the middle of it.
 - id: motseva
   ka: მოწევა
   en: smoking
@@ -275,6 +331,10 @@
     მუსიკას: music (as the object)
     მუსიკის: of music
     მუსიკისგან: from the music
+- id: mshvildi
+  ka: მშვილდი
+  en: bow (for arrows)
+  usage: With ისარი, arrow, it makes the pair მშვილდ-ისარი.
 - id: mtserali
   ka: მწერალი
   en: writer
@@ -328,6 +388,10 @@
   usage: The seats on the ground level. Each tier above is an იარუსი.
   forms:
     პარტერში: in the stalls
+- id: pianino
+  ka: პიანინო
+  en: piano
+  usage: The upright kind found in homes. A grand piano is a როიალი.
 - id: ragbi
   ka: რაგბი
   en: rugby
@@ -378,10 +442,18 @@
   usage: Related to ქანაობა (swinging). The slide next to it in the playground is სასრიალო.
   forms:
     საქანელაზე: on the swing
+- id: saqviri
+  ka: საყვირი
+  en: trumpet
+  usage: Literally "for shouting", from ყვირილი. It can be a horn or hooter too.
 - id: satsurao
   ka: საცურაო
   en: for swimming
   usage: Goes before the thing, as in საცურაო აუზი (swimming pool) and საცურაო კოსტიუმი (swimsuit).
+- id: sadzile-tomara
+  ka: საძილე ტომარა
+  en: sleeping bag
+  usage: The first word comes from ძილი, sleep. The bag here is a sack, never a ჩანთა.
 - id: sektori
   ka: სექტორი
   en: section, sector
@@ -399,6 +471,10 @@
   forms:
     სიმღერაა: it's a song
     სიმღერას: song (as the object)
+- id: sirbili
+  ka: სირბილი
+  en: running
+  usage: 'The sport or the action. With -ით it means "at a run": სირბილით.'
 - id: snoubordi
   ka: სნოუბორდი
   en: snowboard
@@ -472,6 +548,10 @@
   usage: A three-stringed lute from eastern Georgia, strummed to accompany songs.
   forms:
     ფანდურია: it's a panduri
+- id: parikaoba
+  ka: ფარიკაობა
+  en: fencing
+  usage: The sport, and also a stage dance fought with swords and small shields.
 - id: pekhburti
   ka: ფეხბურთი
   en: football
@@ -490,6 +570,18 @@
   forms:
     ფოტოები: photos
     ფოტოზეა: it's in the photo
+- id: prani
+  ka: ფრანი
+  en: kite
+  usage: Only the toy. The bird of prey is ძერა.
+- id: prenburti
+  ka: ფრენბურთი
+  en: volleyball
+  usage: Literally "flying ball", with the root of ფრენა, flight.
+- id: punji
+  ka: ფუნჯი
+  en: paintbrush
+  usage: A soft brush for paint or make-up. A stiff one for scrubbing is ჯაგრისი.
 - id: shezlongi
   ka: შეზლონგი
   en: sunbed
@@ -498,6 +590,10 @@
   ka: შტატივი
   en: tripod
   usage: A stand for a camera. In a hospital the same word names the pole that holds a drip.
+- id: chogburti
+  ka: ჩოგბურთი
+  en: tennis
+  usage: Literally "racket-ball", from ჩოგანი. Table tennis is მაგიდის ჩოგბურთი.
 - id: tsekva
   ka: ცეკვა
   en: dance, dancing
@@ -508,10 +604,22 @@
   ka: ციგა
   en: sledge
   usage: Sledging is ციგით სრიალი, "sliding by sledge". Skates have a related name, ციგურები.
+- id: tsiguri
+  ka: ციგური
+  en: ice skate
+  usage: Nearly always in the plural, ციგურები. The shorter ციგა is a sledge.
 - id: tsurva
   ka: ცურვა
   en: swimming
   usage: Being able to swim is "knowing" it, so "I can't swim" is ცურვა არ ვიცი.
+- id: dzalosnoba
+  ka: ძალოსნობა
+  en: weightlifting
+  usage: Comes from ძალა, strength. A weightlifter is a ძალოსანი.
+- id: dziudo
+  ka: ძიუდო
+  en: judo
+  usage: Begins with ძ, a "dz" sound. Georgians have won several Olympic gold medals in it.
 - id: tsavage
   ka: წავაგე
   en: I lost (a game)
@@ -530,6 +638,10 @@
   ka: ჭადრაკი
   en: chess
   usage: Georgia is famous for its women champions, Nona Gaprindashvili and Maia Chiburdanidze. "I play chess" is ჭადრაკს ვთამაშობ.
+- id: chidaoba
+  ka: ჭიდაობა
+  en: wrestling
+  usage: Georgia's own style is fought in jackets, to music. A wrestler is a მოჭიდავე.
 - id: khalkhuri
   ka: ხალხური
   en: folk

@@ -39,6 +39,10 @@
   ka: დაგვისველდა
   en: got wet (something of ours)
   usage: From სველი, wet. The გვ shows that it happened to us; for your own things say დამისველდა.
+- id: dedamitsa
+  ka: დედამიწა
+  en: Earth
+  usage: Literally "mother earth". It is the planet, while the soil is just მიწა.
 - id: dineba
   ka: დინება
   en: current (in water)
@@ -57,6 +61,14 @@
   ka: ვარდი
   en: rose
   usage: It gives Georgian its word for pink, ვარდისფერი, literally rose-coloured.
+- id: varskvlavi
+  ka: ვარსკვლავი
+  en: star
+  usage: Five consonants meet in the middle. It is used for famous people and hotel ratings too.
+- id: vulkani
+  ka: ვულკანი
+  en: volcano
+  usage: Mount Kazbek is a dormant one. The roadside sign ვულკანიზაცია only means tyre repairs.
 - id: zvavi
   ka: ზვავი
   en: avalanche
@@ -87,6 +99,10 @@
   usage: Sold in little bunches on the street in early spring. It is also a woman's name.
   forms:
     იები: violets
+- id: kaktusi
+  ka: კაქტუსი
+  en: cactus
+  usage: "Has both Georgian k sounds: first the sharp კ, then the breathy ქ."
 - id: klde
   ka: კლდე
   en: cliff, rock
@@ -97,6 +113,14 @@
   ka: კოკისპირულად
   en: in torrents
   usage: Said of rain, as if poured from the mouth of a კოკა, a large water jug.
+- id: kotsoni
+  ka: კოცონი
+  en: campfire, bonfire
+  usage: A fire built outdoors on purpose. One that is out of control is ხანძარი.
+- id: kundzuli
+  ka: კუნძული
+  en: island
+  usage: A peninsula is a "half-island", ნახევარკუნძული.
 - id: markirebuli
   ka: მარკირებული
   en: marked, waymarked
@@ -120,6 +144,14 @@
   usage: Its ე drops in მზის, as in მზის სათვალე, sunglasses. In the sun is მზეზე.
   forms:
     მზისგან: from the sun
+- id: mzis-amosvla
+  ka: მზის ამოსვლა
+  en: sunrise
+  usage: Literally "the sun's coming up". The first light before it is გარიჟრაჟი.
+- id: mzis-chasvla
+  ka: მზის ჩასვლა
+  en: sunset
+  usage: Literally "the sun's going down". The same ჩასვლა is used for getting off a bus.
 - id: mta
   ka: მთა
   en: mountain
@@ -129,6 +161,10 @@
     მთების: of the mountains
     მთებიც: the mountains too
     მთის: of a mountain
+- id: mtvare
+  ka: მთვარე
+  en: moon
+  usage: A full moon is სავსე მთვარე. A month is the shorter word თვე.
 - id: mitsa
   ka: მიწა
   en: land; earth
@@ -175,6 +211,10 @@
   forms:
     მყინვართან: by, near the glacier
     მყინვარისკენ: towards the glacier
+- id: mtsenare
+  ka: მცენარე
+  en: plant
+  usage: Anything that grows, never a factory. A house plant is ოთახის მცენარე, "room plant".
 - id: mtsvervali
   ka: მწვერვალი
   en: summit; peak
@@ -199,6 +239,14 @@
   usage: It's foggy is simply ნისლია, "there is fog". A misty day or mountain is ნისლიანი.
   forms:
     ნისლში: in the fog
+- id: palma
+  ka: პალმა
+  en: palm tree
+  usage: Only the tree, which lines the seafront in Batumi. The palm of the hand is ხელისგული.
+- id: planeta
+  ka: პლანეტა
+  en: planet
+  usage: Ends in ა, which stays in პლანეტაზე but goes in the plural, პლანეტები.
 - id: plazhi
   ka: პლაჟი
   en: beach
@@ -257,6 +305,10 @@
   usage: "The final ა gives way to -ები in the plural. After a number it stays singular: ხუთი ტიტა."
   forms:
     ტიტები: tulips
+- id: tqe
+  ka: ტყე
+  en: forest, wood
+  usage: '"In the forest" is ტყეში. The form ტყის marks things that grow wild, as in ტყის სოკო.'
 - id: uamindoba
   ka: უამინდობა
   en: bad weather
@@ -267,6 +319,10 @@
   ka: უბერავს
   en: it's blowing; there's a draught
   usage: With ქარი it describes the wind. Said alone indoors, it is a complaint about an open window or door.
+- id: udabno
+  ka: უდაბნო
+  en: desert
+  usage: Also a remote monastery, and the name of a village on the road to David Gareja.
 - id: ugheltekhili
   ka: უღელტეხილი
   en: mountain pass
@@ -275,6 +331,14 @@
     უღელტეხილამდე: as far as the pass
     უღელტეხილზე: on the pass
     უღელტეხილისკენ: towards the pass
+- id: pipki
+  ka: ფიფქი
+  en: snowflake
+  usage: "Snow White is named after it: in Georgian she is ფიფქია."
+- id: potoli
+  ka: ფოთოლი
+  en: leaf
+  usage: The second ო drops out in ფოთლები. A leaf of paper is ფურცელი.
 - id: kari-wind
   ka: ქარი
   en: wind
@@ -302,6 +366,10 @@
   ka: ღელავს
   en: is rough; is worried
   usage: Of the sea it means that the waves are up. Of a person it means anxious, hence ნუ ღელავთ (don't worry).
+- id: ghrubeli
+  ka: ღრუბელი
+  en: cloud
+  usage: Also a sponge. The ე drops out in the plural, ღრუბლები.
 - id: qvavili
   ka: ყვავილი
   en: flower
@@ -344,10 +412,18 @@
   ka: ცივა
   en: it's cold
   usage: For the weather or the air in a room, with no subject. A cold thing, such as soup, is ცივია.
+- id: tsisartqela
+  ka: ცისარტყელა
+  en: rainbow
+  usage: Literally "the sky's belt", from ცა and სარტყელი.
 - id: tskhela
   ka: ცხელა
   en: it's hot (weather)
   usage: A whole sentence about the weather or a room. A thing that is hot to the touch is ცხელია.
+- id: tsveti
+  ka: წვეთი
+  en: drop (of liquid)
+  usage: "Medicines use the plural: eye drops are თვალის წვეთები."
 - id: tsvima
   ka: წვიმა
   en: rain

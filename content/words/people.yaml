@@ -556,6 +556,10 @@
     შვილიშვილებს: to the grandchildren
     შვილიშვილია: is (my) grandchild
     შვილიშვილს: grandchild (as the object)
+- id: chvili
+  ka: ჩვილი
+  en: baby, infant
+  usage: Also an adjective meaning tender. In conversation a baby is usually just ბავშვი.
 - id: tsoli
   ka: ცოლი
   en: wife

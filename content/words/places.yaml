@@ -125,6 +125,10 @@
   forms:
     დიდუბეში: to, in Didube
     დიდუბიდან: from Didube
+- id: drosha
+  ka: დროშა
+  en: flag
+  usage: Georgia's has five red crosses on white, and has been the national flag since 2004.
 - id: espanuri
   ka: ესპანური
   en: Spanish

@@ -1,9 +1,17 @@
+- id: avokado
+  ka: ავოკადო
+  en: avocado
+  usage: Keeps its ო before every ending, so "with avocado" is ავოკადოთი.
 - id: alubali
   ka: ალუბალი
   en: sour cherry
   usage: The sweet cherry has its own name, ბალი. The second ა drops out in ალუბლის.
   forms:
     ალუბლის: of sour cherry
+- id: ananasi
+  ka: ანანასი
+  en: pineapple
+  usage: The "ananas" of most European languages, with the Georgian ending -ი.
 - id: atami
   ka: ატამი
   en: peach
@@ -16,6 +24,18 @@
   ka: ბალი
   en: sweet cherry
   usage: The sour cherry has a name of its own, ალუბალი. The ა drops out in ბლის, as in ბლის მურაბა (cherry preserve).
+- id: banani
+  ka: ბანანი
+  en: banana
+  usage: "Stays singular after a number or a weight: ორი ბანანი, ერთი კილო ბანანი."
+- id: barda
+  ka: ბარდა
+  en: peas
+  usage: Singular even for a whole plateful. Tins are labelled მწვანე ბარდა, green peas.
+- id: boloki
+  ka: ბოლოკი
+  en: radish
+  usage: Served whole on the plate of fresh herbs. The small red kind is თვის ბოლოკი, "month's radish".
 - id: bostani
   ka: ბოსტანი
   en: vegetable garden
@@ -28,6 +48,26 @@
   usage: A singular word for everything from the ბოსტანი (vegetable garden). It needs no plural ending.
   forms:
     ბოსტნეულია: it's vegetables
+- id: brokoli
+  ka: ბროკოლი
+  en: broccoli
+  usage: Written with a single კ, since Georgian does not copy the double letters of borrowed words.
+- id: brotseuli
+  ka: ბროწეული
+  en: pomegranate
+  usage: Its seeds are scattered over pkhali and aubergine rolls. For the juice, ask for ბროწეულის წვენი.
+- id: bulgaruli-tsitsaka
+  ka: ბულგარული წიწაკა
+  en: sweet pepper
+  usage: Literally "Bulgarian pepper". Ask for plain წიწაკა and you may be given a hot one.
+- id: gargari
+  ka: გარგარი
+  en: apricot
+  usage: Dried apricots are გარგარის ჩირი. A smaller kind of the fruit is called ჭერამი.
+- id: gogra
+  ka: გოგრა
+  en: pumpkin
+  usage: Often simply boiled or baked in slices. In western Georgia you will also hear კვახი.
 - id: davkripo
   ka: დავკრიფო
   en: (that) I pick
@@ -52,6 +92,10 @@
   usage: At markets, იმერული ზაფრანა is dried marigold, a different and far cheaper spice.
   forms:
     ზაფრანაა: it's saffron
+- id: zetiskhili
+  ka: ზეთისხილი
+  en: olive
+  usage: Literally "oil's fruit", from ზეთი and ხილი. Olive oil is usually labelled ზეითუნის ზეთი.
 - id: tuta
   ka: თუთა
   en: mulberry
@@ -94,10 +138,18 @@
   usage: Keeps its final უ before endings. Name it separately in an allergy warning, as თხილი does not cover it.
   forms:
     კეშიუზე: to, on cashews
+- id: kivi
+  ka: კივი
+  en: kiwi fruit
+  usage: Spelt with ვ, as Georgian has no letter w. The vines grow well in the humid west of the country.
 - id: kitri
   ka: კიტრი
   en: cucumber
   usage: Both კ and ტ are sharp, with no puff of air. A pickled one is კიტრის მწნილი or მჟავე კიტრი.
+- id: kombosto
+  ka: კომბოსტო
+  en: cabbage
+  usage: Pickled, it is კომბოსტოს მწნილი, often dyed pink with beetroot. Cauliflower is ყვავილოვანი კომბოსტო.
 - id: komshi
   ka: კომში
   en: quince
@@ -108,6 +160,10 @@
   ka: კონა
   en: bunch
   usage: The unit in which herbs are sold. A bunch of grapes is მტევანი.
+- id: laimi
+  ka: ლაიმი
+  en: lime
+  usage: The English name in Georgian letters. Take care not to read it as ლიმონი, lemon.
 - id: leghvi
   ka: ლეღვი
   en: fig
@@ -124,12 +180,32 @@
   ka: მანდარინი
   en: mandarin, tangerine
   usage: Grown along the Black Sea coast and sold everywhere from late autumn through the New Year.
+- id: martsqvi
+  ka: მარწყვი
+  en: strawberry
+  usage: Four consonants meet before the last vowel, with no sound between them. Wild ones are ტყის მარწყვი.
+- id: maqvali
+  ka: მაყვალი
+  en: blackberry
+  usage: Names the bramble as well as its fruit. The woman's name მაყვალა comes from it.
+- id: mzesumzira
+  ka: მზესუმზირა
+  en: sunflower; sunflower seeds
+  usage: Literally "sun-gazer". The one word covers the plant and the roasted seeds sold as a snack.
+- id: mitsis-tkhili
+  ka: მიწის თხილი
+  en: peanut
+  usage: Literally "earth's hazelnut". Labels also write it as one word or say არაქისი, so look for both if you are allergic.
 - id: mkvakhe
   ka: მკვახე
   en: unripe
   usage: The opposite of მწიფე. Said of a remark, it means harsh.
   forms:
     მკვახეა: it's unripe
+- id: motsvi
+  ka: მოცვი
+  en: blueberry, bilberry
+  usage: Covers several related berries. Blueberries are ლურჯი მოცვი and lingonberries წითელი მოცვი.
 - id: mskhali
   ka: მსხალი
   en: pear
@@ -140,6 +216,10 @@
   ka: მტევანი
   en: bunch of grapes
   usage: A cluster as it grows on the vine. A tied bunch of herbs is კონა, and one of flowers თაიგული.
+- id: mtsvane-khakhvi
+  ka: მწვანე ხახვი
+  en: spring onion
+  usage: Literally "green onion". It is sold by the bunch, კონა, and eaten raw beside other dishes.
 - id: mtsvanili
   ka: მწვანილი
   en: fresh herbs; greens
@@ -153,6 +233,10 @@
   usage: The opposite, for fruit picked too early, is მკვახე.
   forms:
     მწიფეა: it's ripe
+- id: nesvi
+  ka: ნესვი
+  en: melon
+  usage: Never a watermelon, which has the unrelated name საზამთრო.
 - id: nigozi
   ka: ნიგოზი
   en: walnut (shelled)
@@ -177,10 +261,18 @@
   ka: ოხრახუში
   en: parsley
   usage: Usually the flat-leaved kind, which looks much like ქინძი (coriander) on a market stall.
+- id: pitna
+  ka: პიტნა
+  en: mint
+  usage: The final ა gives way to -ის in პიტნის ჩაი, mint tea.
 - id: pomidori
   ka: პომიდორი
   en: tomato
   usage: At the market you will often hear it begin with "pa", but this is the standard spelling. It stays singular when you buy by the kilo.
+- id: zholo
+  ka: ჟოლო
+  en: raspberry
+  usage: Keeps its final ო and adds only -ს in ჟოლოს მურაბა, the raspberry preserve taken with tea for a cold.
 - id: rehani
   ka: რეჰანი
   en: basil
@@ -216,12 +308,20 @@
   forms:
     სოკოს: of mushroom; mushrooms (as the object)
     სოკოსი: the mushroom kind
+- id: stapilo
+  ka: სტაფილო
+  en: carrot
+  usage: "It gives Georgian an everyday word for the colour orange: სტაფილოსფერი."
 - id: tarkhuna
   ka: ტარხუნა
   en: tarragon
   usage: The leading herb in chakapuli, and the flavour of a bright green lemonade.
   forms:
     ტარხუნის: of tarragon
+- id: peikhoa
+  ka: ფეიხოა
+  en: feijoa
+  usage: A scented green fruit grown near the Black Sea and sold in late autumn. It is also a flavour of lemonade.
 - id: pista
   ka: ფისტა
   en: pistachio
@@ -240,6 +340,18 @@
   usage: The fresh leaf goes into many salads, soups and stews, often listed only as მწვანილი (herbs). The dried spice is ხმელი ქინძი.
   forms:
     ქინძის: of coriander
+- id: kliavi
+  ka: ქლიავი
+  en: plum
+  usage: The sweet plum for eating and drying. The small sour one used for sauce is ტყემალი.
+- id: kokosi
+  ka: ქოქოსი
+  en: coconut
+  usage: Both k sounds are the breathy ქ. Coconut milk is ქოქოსის რძე.
+- id: qviteli-qvavili
+  ka: ყვითელი ყვავილი
+  en: marigold (the spice)
+  usage: Literally "yellow flower". The dried, ground petals colour satsivi and other walnut dishes.
 - id: qurdzeni
   ka: ყურძენი
   en: grapes
@@ -248,6 +360,10 @@
     ყურძენია: it's a grape; they're grapes
     ყურძენს: grapes (as the object)
     ყურძნის: of grapes
+- id: shindi
+  ka: შინდი
+  en: cornel, cornelian cherry
+  usage: A tart red fruit with a long stone, made into preserves, juice and a sour sauce.
 - id: chiri
   ka: ჩირი
   en: dried fruit
@@ -264,6 +380,10 @@
   usage: The vegetable, either hot (ცხარე or მწარე) or sweet (ბულგარული). Black pepper is პილპილი.
   forms:
     წიწაკის: of chilli; chilli (before "without")
+- id: charkhali
+  ka: ჭარხალი
+  en: beetroot
+  usage: Both the root and the leaves go into pkhali. The second ა drops out in ჭარხლის ფხალი.
 - id: khakhvi
   ka: ხახვი
   en: onion
@@ -280,6 +400,10 @@
   ka: ხურმა
   en: persimmon
   usage: An orange fruit of late autumn, also hung on strings to dry. The kind with brown flesh is called კარალიოკი.
+- id: janjapili
+  ka: ჯანჯაფილი
+  en: ginger
+  usage: Shops and recipes also call the root კოჭა.
 - id: jishi
   ka: ჯიში
   en: variety; breed

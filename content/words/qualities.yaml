@@ -98,6 +98,10 @@
   forms:
     ერთჯერად: disposable (before a noun with an ending)
     ერთჯერადად: as a one-off
+- id: vardisperi
+  ka: ვარდისფერი
+  en: pink
+  usage: Literally "rose's colour". It is also the word for rosé wine.
 - id: zustad
   ka: ზუსტად
   en: exactly
@@ -133,6 +137,10 @@
     თეთრ: white (before a noun with an ending)
     თეთრები: whites, white things
     თეთრით: with the white
+- id: iisperi
+  ka: იისფერი
+  en: purple, violet
+  usage: Named after ია, the violet. Sound both of the opening vowels.
 - id: kargad
   ka: კარგად
   en: well, fine
@@ -257,6 +265,10 @@
   ka: ნამდვილი
   en: real, genuine
   usage: The opposite is ყალბი (fake). Its adverb ნამდვილად means "definitely".
+- id: narinjisperi
+  ka: ნარინჯისფერი
+  en: orange (colour)
+  usage: From ნარინჯი, the bitter orange. The fruit that you eat is ფორთოხალი.
 - id: naturaluri
   ka: ნატურალური
   en: natural, real
@@ -320,6 +332,10 @@
   usage: ინტერესი, interest, wrapped in სა- and -ო. Swap სა- for უ- to get უინტერესო, dull.
   forms:
     საინტერესოა: it's interesting
+- id: samkutkhedi
+  ka: სამკუთხედი
+  en: triangle
+  usage: Built from სამი, three, and კუთხე, corner.
 - id: saotsari
   ka: საოცარი
   en: amazing
@@ -480,6 +496,10 @@
   ka: შინაურულად
   en: at home, informally
   usage: Means without ceremony, as among family. With თავს ვგრძნობ (I feel) it is a warm compliment to a host.
+- id: shindisperi
+  ka: შინდისფერი
+  en: dark red, burgundy
+  usage: The colour of შინდი, the cornel. It was the ground of Georgia's flag before 2004.
 - id: chveulebrivi
   ka: ჩვეულებრივი
   en: ordinary, plain
@@ -500,6 +520,10 @@
   usage: For things that are cold to touch or taste; of a person it means unfriendly. Menus list starters as ცივი კერძები.
   forms:
     ცივია: it's cold
+- id: tsisperi
+  ka: ცისფერი
+  en: light blue
+  usage: Literally "sky's colour". Georgian treats it as a separate colour from the darker ლურჯი.
 - id: tsotskhali
   ka: ცოცხალი
   en: alive; live
@@ -542,6 +566,10 @@
   usage: Good Friday is წითელი პარასკევი, Red Friday, when eggs are dyed. Red wine is also traditionally called შავი (black).
   forms:
     წითელ: red (before a noun with an ending)
+- id: tsre
+  ka: წრე
+  en: circle
+  usage: Also a roundabout, a lap of a track and an after-school club.
 - id: khelovnuri
   ka: ხელოვნური
   en: artificial

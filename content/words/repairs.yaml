@@ -1,3 +1,7 @@
+- id: aguri
+  ka: აგური
+  en: brick
+  usage: A brick house is აგურის სახლი. In a pack of cards it is the suit of diamonds.
 - id: amushavdeba
   ka: ამუშავდება
   en: it will start working
@@ -116,6 +120,18 @@
   forms:
     თოკზე: on the line, rope
     თოკით: with a rope
+- id: kauchi
+  ka: კაუჭი
+  en: hook
+  usage: A bent piece of metal for catching or lifting. A hook for coats is usually a საკიდი.
+- id: kvandzi
+  ka: კვანძი
+  en: knot
+  usage: Also a node or a junction, such as a place where roads or railways meet.
+- id: magniti
+  ka: მაგნიტი
+  en: magnet
+  usage: The souvenir kind is მაცივრის მაგნიტი, a fridge magnet.
 - id: makrateli
   ka: მაკრატელი
   en: scissors
@@ -161,6 +177,14 @@
   ka: ნაწილი
   en: part
   usage: A part of anything, from a town to an engine. Spare parts are სათადარიგო ნაწილები.
+- id: najakhi
+  ka: ნაჯახი
+  en: axe
+  usage: The household axe for splitting firewood. Another word for an axe is ცული.
+- id: nichabi
+  ka: ნიჩაბი
+  en: spade, shovel
+  usage: Also an oar or a paddle, so you will hear it when rafting.
 - id: zhonavs
   ka: ჟონავს
   en: it's leaking, seeping
@@ -186,6 +210,10 @@
   usage: Shortened from "sanitary technician". Like any tradesman, a plumber may simply be called ხელოსანი.
   forms:
     სანტექნიკოსს: plumber (as the object)
+- id: sakhrakhnisi
+  ka: სახრახნისი
+  en: screwdriver
+  usage: Built around ხრახნი, screw, with the სა- that marks what a thing is for.
 - id: teknikosi
   ka: ტექნიკოსი
   en: technician
@@ -222,10 +250,22 @@
   usage: The frame of a pair of glasses, a picture or a window. Its ო never drops, so "of the frame" is just ჩარჩოს.
   forms:
     ჩარჩოს: of the frame
+- id: chakuchi
+  ka: ჩაქუჩი
+  en: hammer
+  usage: The nail it drives is a ლურსმანი. A sledgehammer is ურო.
+- id: tserakvi
+  ka: წერაქვი
+  en: pickaxe
+  usage: Mountaineers use the same word for an ice axe.
 - id: tsvetavs
   ka: წვეთავს
   en: it's dripping
   usage: From წვეთი (a drop). A dripping tap is reported with ონკანი წვეთავს.
+- id: chanchiki
+  ka: ჭანჭიკი
+  en: bolt (for a nut)
+  usage: The nut that goes on it is a ქანჩი.
 - id: khelosani
   ka: ხელოსანი
   en: repairman; craftsman
@@ -238,3 +278,7 @@
   usage: A hand tool or a measuring device. ინსტრუმენტი is also heard, and covers musical instruments too.
   forms:
     ხელსაწყოები: tools
+- id: kherkhi
+  ka: ხერხი
+  en: saw
+  usage: The same word means a method or a clever way of doing something.

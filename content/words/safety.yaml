@@ -168,10 +168,18 @@
   forms:
     მაშველები: rescuers
     მაშველებს: to the rescuers
+- id: mashveli-rgoli
+  ka: მაშველი რგოლი
+  en: lifebuoy
+  usage: Literally "rescuer ring". By itself მაშველი is the lifeguard.
 - id: memukrebian
   ka: მემუქრებიან
   en: they're threatening me
   usage: From მუქარა (threat). If one person is doing it, say მემუქრება.
+- id: mekhandzre
+  ka: მეხანძრე
+  en: firefighter
+  usage: Made from ხანძარი, a blaze, with the მე- and -ე that frame the names of many trades.
 - id: mishvelet
   ka: მიშველეთ
   en: help, save me
@@ -277,6 +285,10 @@
   usage: From ხანძარი (a fire), and short for სახანძრო სამსახური, the fire service. It is reached on 112.
   forms:
     სახანძროს: the fire brigade (as the object)
+- id: sakhandzro-mankana
+  ka: სახანძრო მანქანა
+  en: fire engine
+  usage: The first word comes from ხანძარი, a blaze. The number to call for one is 112.
 - id: usaprtkho
   ka: უსაფრთხო
   en: safe
@@ -308,6 +320,10 @@
   ka: ჩაფხუტი
   en: helmet
   usage: Like a hat, it is put on with დაიხურეთ, not with ჩაიცვით, which is for clothes and shoes.
+- id: tsetskhlmakri
+  ka: ცეცხლმაქრი
+  en: fire extinguisher
+  usage: Joins ცეცხლი, fire, to the root of ჩააქრეთ, "put it out".
 - id: khandzari
   ka: ხანძარი
   en: fire; blaze

@@ -264,12 +264,20 @@
   forms:
     კამერას: camera (as the object)
     კამერები: cameras
+- id: klaviatura
+  ka: კლავიატურა
+  en: keyboard
+  usage: On the usual Georgian layout, Shift gives the extra letters, such as შ on S and ჩ on C.
 - id: kodi
   ka: კოდი
   en: code
   usage: For doors, bank cards and text messages, often read out in pairs of digits. A password is პაროლი.
   forms:
     კოდია: the code is
+- id: kompiuteri
+  ka: კომპიუტერი
+  en: computer
+  usage: The "yu" sound is spelt with two vowels, იუ. Sitting at one is კომპიუტერთან.
 - id: leptopi
   ka: ლეპტოპი
   en: laptop
@@ -342,6 +350,14 @@
   ka: პაროლი
   en: password
   usage: For Wi-Fi and online accounts. The digits for a door or a card are a კოდი.
+- id: printeri
+  ka: პრინტერი
+  en: printer
+  usage: The machine has a borrowed name, but printing is the native ბეჭდვა.
+- id: radio
+  ka: რადიო
+  en: radio
+  usage: The first vowel is the a of "father". To hear something on the radio is to hear it "by" it, რადიოთი.
 - id: routeri
   ka: როუტერი
   en: router
@@ -416,6 +432,10 @@
   usage: On a machine, a lift or a screen. A button on clothes is ღილი.
   forms:
     ღილაკს: button (as the object)
+- id: qursasmeni
+  ka: ყურსასმენი
+  en: headphones
+  usage: Literally "ear-listener", from ყური. It covers earbuds too, often as the plural ყურსასმენები.
 - id: sheiqvanet
   ka: შეიყვანეთ
   en: enter, key in (polite)

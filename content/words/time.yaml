@@ -321,6 +321,10 @@
     დაწყება: starting, to start
     დავიწყო: shall I start
     დავიწყოთ: let's start
+- id: kalendari
+  ka: კალენდარი
+  en: calendar
+  usage: The Georgian Church keeps the Julian one, which is why Christmas falls on 7 January.
 - id: kvira-sunday
   ka: კვირა
   en: Sunday

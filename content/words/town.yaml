@@ -8,6 +8,10 @@
   ka: ადაპტირებული
   en: accessible, adapted
   usage: The usual word for a toilet, room or bus fitted for wheelchair users.
+- id: amtse
+  ka: ამწე
+  en: crane (for lifting)
+  usage: Literally "lifter", with the same root as ასწიეთ, "lift it".
 - id: baghi
   ka: ბაღი
   en: garden; kindergarten
@@ -54,6 +58,18 @@
   usage: Any large public room. A waiting room is მოსაცდელი დარბაზი and a gym სპორტული დარბაზი.
   forms:
     დარბაზში: in the hall
+- id: dakhli
+  ka: დახლი
+  en: stall, counter
+  usage: The surface where goods are laid out in a market or shop. The till is სალარო.
+- id: eshmakis-borbali
+  ka: ეშმაკის ბორბალი
+  en: big wheel, Ferris wheel
+  usage: Literally "the devil's wheel". One stands on Mtatsminda, above Tbilisi.
+- id: zebra-gadasasvleli
+  ka: ზებრა გადასასვლელი
+  en: zebra crossing
+  usage: Often shortened to ზებრა, which is also the animal. A pedestrian is ქვეითი.
 - id: korpusi
   ka: კორპუსი
   en: block of flats
@@ -78,6 +94,10 @@
   ka: მიწისქვეშა
   en: underground
   usage: Literally "under the earth". By itself it often means a pedestrian underpass, while the underground railway is მეტრო.
+- id: mitsiskvesha-gadasasvleli
+  ka: მიწისქვეშა გადასასვლელი
+  en: underpass
+  usage: Literally "underground crossing". In Tbilisi many are lined with small shops.
 - id: moedani
   ka: მოედანი
   en: square; playing ground
@@ -121,6 +141,10 @@
   usage: Built on სახლი, house. Its final ე drops before -ის.
   forms:
     სასახლის: of the palace
+- id: stadioni
+  ka: სტადიონი
+  en: stadium
+  usage: 'Also a neighbourhood pitch. Georgians are "on" it rather than at it: სტადიონზე.'
 - id: tualeti
   ka: ტუალეტი
   en: toilet
@@ -144,6 +168,10 @@
     ქალაქამდე: as far as the town
     ქალაქის: of the city
     ქალაქში: to, in the city
+- id: karkhana
+  ka: ქარხანა
+  en: factory
+  usage: A large winery is a ღვინის ქარხანა, as against a family's მარანი.
 - id: kucha
   ka: ქუჩა
   en: street
@@ -154,6 +182,10 @@
     ქუჩას: street (as the object)
     ქუჩაში: in the street
     ქუჩის: of the street; stray
+- id: shadrevani
+  ka: შადრევანი
+  en: fountain
+  usage: The ornamental kind. For water to drink, look for a წყარო.
 - id: shenoba
   ka: შენობა
   en: building
@@ -168,6 +200,10 @@
   forms:
     შესასვლელთან: by the entrance
     შესასვლელს: entrance (as the object)
+- id: shukura
+  ka: შუქურა
+  en: lighthouse
+  usage: Comes from შუქი, light. Traffic lights are the similar შუქნიშანი.
 - id: tsentraluri
   ka: ცენტრალური
   en: central
@@ -179,6 +215,10 @@
   forms:
     ცენტრამდე: as far as the centre
     ცენტრში: to, in the centre
+- id: tsirki
+  ka: ცირკი
+  en: circus
+  usage: Begins with a "ts" sound. Tbilisi's is a permanent round building above Heroes' Square.
 - id: tsikhe
   ka: ციხე
   en: fortress; prison

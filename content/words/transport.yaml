@@ -95,6 +95,10 @@
   usage: 'Like other foreign names that end in a consonant, it gains -ი and takes ordinary endings: ბოლტით is "by Bolt".'
   forms:
     ბოლტის: of Bolt
+- id: borani
+  ka: ბორანი
+  en: ferry
+  usage: On a menu, the same word is a dish served with matsoni.
 - id: borbali
   ka: ბორბალი
   en: wheel
@@ -179,6 +183,10 @@
   usage: Means at a standstill rather than broken, which is გაფუჭებული. Of a car it means parked.
   forms:
     გაჩერებულია: it's stopped
+- id: gemi
+  ka: გემი
+  en: ship
+  usage: '"By ship" is გემით. Keep it apart from გემო, taste.'
 - id: gvirabi
   ka: გვირაბი
   en: tunnel
@@ -271,6 +279,10 @@
   usage: Literally "self-flying". By plane is თვითმფრინავით, and a scheduled flight is რეისი.
   forms:
     თვითმფრინავმა: the plane (as past-tense subject)
+- id: ialkniani-navi
+  ka: იალქნიანი ნავი
+  en: sailing boat
+  usage: Literally "boat with a sail", from იალქანი. A yacht is იახტა.
 - id: imgzavret
   ka: იმგზავრეთ
   en: travel (polite)
@@ -391,6 +403,14 @@
   ka: მოგზაურობა
   en: travelling, journey
   usage: A trip to see other places. An ordinary ride on a bus or in a taxi is მგზავრობა.
+- id: mopedi
+  ka: მოპედი
+  en: moped, scooter
+  usage: The usual word for the motor scooters that couriers ride. You will also hear სკუტერი.
+- id: mototsikli
+  ka: მოტოციკლი
+  en: motorbike
+  usage: Also heard in the longer form მოტოციკლეტი.
 - id: mukhruchi
   ka: მუხრუჭი
   en: brake
@@ -404,6 +424,10 @@
   forms:
     მძღოლის: of a driver
     მძღოლს: the driver (as the object); to the driver
+- id: navi
+  ka: ნავი
+  en: boat
+  usage: A small boat. A harbour is ნავსადგური, literally "boat station".
 - id: ormkhrivi
   ka: ორმხრივი
   en: return, two-way
@@ -430,6 +454,10 @@
   ka: პრემიუმი
   en: premium (petrol)
   usage: Petrol is asked for by grade name. This one, usually 95 octane, lies between რეგულარი and სუპერი.
+- id: raketa
+  ka: რაკეტა
+  en: rocket
+  usage: Also a missile. A tennis racket is ჩოგანი.
 - id: regulari
   ka: რეგულარი
   en: regular petrol
@@ -495,6 +523,10 @@
   ka: სამგზავრო
   en: travel, passenger (before a noun)
   usage: Describes what is meant for a მგზავრი (passenger), such as სამგზავრო ბარათი, the card for buses and the metro.
+- id: satvirto
+  ka: სატვირთო
+  en: lorry
+  usage: Short for სატვირთო მანქანა, from ტვირთი, a load.
 - id: sakare
   ka: საქარე
   en: wind (in "windscreen")
@@ -544,10 +576,18 @@
   ka: ტექპასპორტი
   en: vehicle registration card
   usage: Short for ტექნიკური პასპორტი, technical passport. Police ask for it along with your licence.
+- id: tramvai
+  ka: ტრამვაი
+  en: tram
+  usage: The last two vowels are said separately. Tbilisi's trams stopped running in 2006.
 - id: transperi
   ka: ტრანსფერი
   en: transfer, shuttle
   usage: A ride arranged in advance to an airport or hotel. Changing trains or planes is გადაჯდომა.
+- id: traktori
+  ka: ტრაქტორი
+  en: tractor
+  usage: Both t sounds are the sharp ტ. Its driver is a ტრაქტორისტი.
 - id: prena
   ka: ფრენა
   en: flying, flight
@@ -564,10 +604,18 @@
   usage: In full a seat belt is უსაფრთხოების ღვედი. The belt for your trousers is ქამარი.
   forms:
     ღვედები: straps
+- id: ghuza
+  ka: ღუზა
+  en: anchor
+  usage: Opens with ღ, a gargled sound like the French r.
 - id: shemovliti
   ka: შემოვლითი
   en: roundabout, bypassing
   usage: From შემოვლა, going round. With გზა it marks a diversion or a bypass.
+- id: shlagbaumi
+  ka: შლაგბაუმი
+  en: barrier (across a road)
+  usage: The lifting arm at a car park or level crossing, from the German Schlagbaum.
 - id: shuknishani
   ka: შუქნიშანი
   en: traffic lights
@@ -607,6 +655,10 @@
   usage: Literally many people sitting down inside. A boarding pass is ჩასხდომის ბარათი.
   forms:
     ჩასხდომის: of boarding
+- id: chaskhdomis-barati
+  ka: ჩასხდომის ბარათი
+  en: boarding pass
+  usage: Literally "card of boarding". The ticket that you buy beforehand is the ბილეთი.
 - id: chemodani
   ka: ჩემოდანი
   en: suitcase

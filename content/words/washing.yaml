@@ -1,3 +1,7 @@
+- id: abazana
+  ka: აბაზანა
+  en: bath, bathtub
+  usage: People often use it for the whole bathroom too. A public bathhouse is აბანო.
 - id: abano
   ka: აბანო
   en: bathhouse
@@ -67,6 +71,10 @@
   ka: დეოდორანტი
   en: deodorant
   usage: Sound the ე and ო separately. You may also hear დეზოდორანტი.
+- id: kbilis-jagrisi
+  ka: კბილის ჯაგრისი
+  en: toothbrush
+  usage: Literally "tooth's brush", with the tooth in the singular, as in კბილის პასტა.
 - id: kremi
   ka: კრემი
   en: cream
@@ -95,6 +103,10 @@
   usage: The person who scrubs you at the sulphur baths, named after the rough mitt, ქისა.
   forms:
     მექისეს: to the scrub attendant
+- id: mzisgan-damtsavi-kremi
+  ka: მზისგან დამცავი კრემი
+  en: sun cream
+  usage: Literally "cream that protects from the sun". In a pharmacy the first two words are enough.
 - id: pasta
   ka: პასტა
   en: paste, toothpaste
@@ -103,6 +115,10 @@
   ka: პირსახოცი
   en: towel
   usage: Literally "face-wiper", though it can be any size. A napkin is a "hand-wiper", ხელსახოცი.
+- id: pomada
+  ka: პომადა
+  en: lipstick
+  usage: For the lips, not the hair. The native word is ტუჩსაცხი.
 - id: savartskheli
   ka: სავარცხელი
   en: comb; hairbrush
@@ -126,6 +142,10 @@
   forms:
     სარეცხ: washing (before an object noun)
     სარეცხის: of, for the washing
+- id: saretskhi-mankana
+  ka: სარეცხი მანქანა
+  en: washing machine
+  usage: Keep the first word, because მანქანა by itself is taken to mean a car.
 - id: sauniani
   ka: საუნიანი
   en: with a sauna
@@ -155,6 +175,10 @@
   ka: ტილო
   en: cloth
   usage: Around the house it is a rag for wiping tables or floors. It is also linen fabric and a painter's canvas.
+- id: tualetis-kaghaldi
+  ka: ტუალეტის ქაღალდი
+  en: toilet paper
+  usage: Word for word the same as in English. One roll is a რულონი.
 - id: uto
   ka: უთო
   en: iron (for clothes)
@@ -165,6 +189,10 @@
   ka: უსუნო
   en: unscented, odourless
   usage: სუნი, smell, wrapped in უ- and -ო, meaning "without". Useful when buying soap, wipes or deodorant.
+- id: peni
+  ka: ფენი
+  en: hair dryer
+  usage: The first letter is a breathy p, never an f, although the word goes back to the German Föhn.
 - id: pkhvnili
   ka: ფხვნილი
   en: powder

@@ -155,6 +155,10 @@
   ka: მეცადინეობა
   en: studying; lessons
   usage: Covers homework as well as sessions with a tutor. A single lesson is გაკვეთილი.
+- id: metsnieri
+  ka: მეცნიერი
+  en: scientist
+  usage: A scholar in any field, history as much as physics. Science is მეცნიერება.
 - id: metsarme
   ka: მეწარმე
   en: entrepreneur
@@ -167,6 +171,10 @@
   usage: You are "in" one, with -ში. It implies that your employer sent you.
   forms:
     მივლინებაში: on a business trip
+- id: mosamartle
+  ka: მოსამართლე
+  en: judge
+  usage: From სამართალი, justice. The court is the similar-looking სასამართლო.
 - id: mushaobs
   ka: მუშაობს
   en: works; is open
@@ -177,6 +185,10 @@
     ვმუშაობ: I work
     ვიმუშაო: that I work
     ვმუშაობთ: we work; we're open
+- id: mshenebeli
+  ka: მშენებელი
+  en: builder
+  usage: Shares its root with შენობა, a building. Building work is მშენებლობა.
 - id: opisi
   ka: ოფისი
   en: office
@@ -244,6 +256,14 @@
   usage: The formal word used by banks and the tax office. Its verb is ეწევით, which here means "you engage in", not "you smoke".
   forms:
     საქმიანობას: line of business (as the object)
+- id: sakhazavi
+  ka: სახაზავი
+  en: ruler (for measuring)
+  usage: Literally "for drawing lines", from ხაზი, line.
+- id: skola
+  ka: სკოლა
+  en: school
+  usage: სკოლაში is both "at school" and "to school". A state school is საჯარო სკოლა.
 - id: studenti
   ka: სტუდენტი
   en: student
@@ -261,6 +281,10 @@
   ka: ფანქარი
   en: pencil
   usage: Loses its second ა in ფანქრით, in pencil, and ფანქრები. A pen is კალამი.
+- id: permeri
+  ka: ფერმერი
+  en: farmer
+  usage: Someone who runs a farm, ფერმა. The older word for a villager who works the land is გლეხი.
 - id: shesveneba
   ka: შესვენება
   en: break

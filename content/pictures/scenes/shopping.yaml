@@ -1,7 +1,7 @@
 market:
   backdrop: market
   people: [seller]
-  objects: [{ name: noto-cheese-wedge, width: 220 }, noto-watermelon]
+  objects: [{ name: market-scales, width: 220 }, noto-watermelon]
 cheese-meat:
   backdrop: market
   people: [shepherd]
