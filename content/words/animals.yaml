@@ -259,7 +259,7 @@
 - id: rtsqili
   ka: რწყილი
   en: flea
-  usage: The ending -ის may gain an extra ა before და, and, as in რწყილისა და ტკიპის.
+  usage: Stays singular in რწყილის წამალი (flea treatment). Before და (and), the form რწყილის may gain an extra ა.
   forms:
     რწყილისა: of, for fleas
 - id: sadave

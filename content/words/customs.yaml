@@ -40,7 +40,7 @@
   usage: The traditional spelling in the Easter greeting; the modern standard one is აღდგა. The reply begins with ჭეშმარიტად (truly).
 - id: atskhonos
   ka: აცხონოს
-  en: may he rest their soul
+  en: may (God) rest their soul
   usage: ღმერთმა აცხონოს is said whenever someone who has died is mentioned, and in answer to the toast to the departed.
 - id: baraka
   ka: ბარაქა
@@ -84,7 +84,7 @@
   en: may your family grow
   usage: Literally "multiply", from მრავალი (many). It is a blessing for newlyweds and young families.
   forms:
-    გამრავლოთ: may he make you many
+    გამრავლოთ: may (God) make your family grow
 - id: gardaitsvala
   ka: გარდაიცვალა
   en: passed away
@@ -104,14 +104,14 @@
   forms:
     გაგვიმარჯოს: here's to us
     გაგიმარჯოთ: here's to you (polite or plural)
-    გაგიმარჯოს: here's to you; hello (in reply)
+    გაგიმარჯოს: here's to you (familiar); hello (in reply)
 - id: gaudzekhit
   ka: გაუძეხით
   en: you led (polite)
   usage: What is led takes -ს. It is the usual verb for what a toastmaster does with the table, სუფრას.
 - id: gatsotskhlot
   ka: გაცოცხლოთ
-  en: may he keep you alive
+  en: may (God) keep you alive (polite)
   usage: A blessing with ღმერთმა (God) as its subject. To a friend or a child it is გაცოცხლოს.
 - id: gepatizhebit
   ka: გეპატიჟებით
@@ -142,7 +142,7 @@
     გიორგობას: St George's Day (in a greeting)
 - id: gparavdes
   ka: გფარავდეს
-  en: may (God) protect you
+  en: may (God) protect you (familiar)
   usage: A blessing that literally asks God or a saint to cover you. To several people, or to be polite, say გფარავდეთ.
   forms:
     გვფარავდეს: may he or she protect us
@@ -152,7 +152,7 @@
   usage: For faith, with what you believe in ending in -ის, as in ღმერთის. Believing what someone says is გჯერა.
 - id: gtsqalobdet
   ka: გწყალობდეთ
-  en: may he be gracious
+  en: may (God) be good to you
   usage: An old-style blessing on the listeners, related to წყალობა (mercy). The first visitor of the New Year says it in a rhyme at the door.
 - id: daglotsot
   ka: დაგლოცოთ
@@ -326,7 +326,7 @@
 - id: mariamoba
   ka: მარიამობა
   en: St Mary's Day
-  usage: The feast of the Dormition, kept on 28 August after a two-week fast. -ობა turns a saint's name into the feast day.
+  usage: The feast of the Dormition, kept on 28 August after a two-week fast. Women named Mariam are congratulated on it.
   forms:
     მარიამობას: St Mary's Day (in a greeting)
 - id: markhva
@@ -696,4 +696,4 @@
   en: church wedding
   usage: Literally "writing of the cross". The celebration that follows is ქორწილი.
   forms:
-    ჯვრისწერის: of the church wedding; the wedding (before "after")
+    ჯვრისწერის: of the church wedding (before შემდეგ, "after")

@@ -96,7 +96,7 @@
   usage: გვერდი, side, said twice. Use it when booking seats together.
 - id: gverdit
   ka: გვერდით
-  en: next to, beside
+  en: next to, beside; next-door
   usage: Follows a noun ending in -ის, as in ბანკის გვერდით. In front of a noun it means next door.
 - id: gverdita
   ka: გვერდითა
@@ -121,7 +121,7 @@
 - id: daghmarti
   ka: დაღმართი
   en: downhill slope, descent
-  usage: Only the first დ tells it from აღმართი (uphill slope), so listen also for the verb ჩადით (go down).
+  usage: Only the opening დ tells it from აღმართი (uphill slope), so listen also for the verb ჩადით (go down).
   forms:
     დაღმართზე: down the hill
 - id: versad
@@ -261,7 +261,7 @@
 - id: kveda
   ka: ქვედა
   en: lower, bottom
-  usage: Stands before a noun without changing, as in ქვედა თაროზე (on the bottom shelf). Its opposite is ზედა.
+  usage: Describes a noun, as in ქვედა სართული (the floor below), while ქვემოთ says where. It also begins ქვედაბოლო (skirt).
 - id: kvemot
   ka: ქვემოთ
   en: down, below, downstairs

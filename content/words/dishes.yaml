@@ -268,7 +268,7 @@
 - id: rvanachriani
   ka: რვანაჭრიანი
   en: eight-slice
-  usage: From რვა and ნაჭერი, slice. Menus give the size of a khachapuri or pizza by its number of slices.
+  usage: From რვა (eight) and ნაჭერი (slice). For a khachapuri or a pizza it is the size above ექვსნაჭრიანი, and meant for sharing.
 - id: rdze
   ka: რძე
   en: milk
@@ -367,7 +367,7 @@
 - id: parshi
   ka: ფარში
   en: mince
-  usage: The everyday word for minced meat. Its last letters belong to the stem and are not the ending -ში, in.
+  usage: "The everyday word for minced meat. It only looks as if it had the ending -ში (in): the შ is part of the word."
 - id: pelamushi
   ka: ფელამუში
   en: pelamushi (grape pudding)
@@ -465,7 +465,7 @@
     ჩაქაფულში: in chakapuli
 - id: churchkhela
   ka: ჩურჩხელა
-  en: churchkhela
+  en: churchkhela (nut and grape sweet)
   usage: Walnuts or hazelnuts on a thread, dipped in grape juice thickened with flour and then dried. Pull the thread out before you eat it.
   forms:
     ჩურჩხელის: of churchkhela
@@ -499,7 +499,7 @@
     ჭვავს: rye (as the object)
 - id: kharcho
   ka: ხარჩო
-  en: kharcho
+  en: kharcho (spicy soup or stew)
   usage: Either a spicy soup of beef and rice or, in its Megrelian form, a thick stew in walnut sauce. The soup may contain walnuts too.
 - id: khachapuri
   ka: ხაჭაპური

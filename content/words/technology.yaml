@@ -136,7 +136,7 @@
 - id: davteno
   ka: დავტენო
   en: (where can I) charge
-  usage: Only for batteries, never for money. The verb's older meaning is to stuff or load.
+  usage: For charging a battery, never for charging money. The same verb means to stuff something full or to load a gun.
   forms:
     იტენება: it's charging
 - id: damireket
@@ -345,7 +345,7 @@
   usage: With a phone company it is a bundle of data or minutes. A package in the post is ამანათი.
   forms:
     პაკეტები: packages
-    პაკეტს: package (as what has a time limit)
+    პაკეტს: package (with "has" or "has expired")
 - id: paroli
   ka: პაროლი
   en: password
@@ -435,7 +435,7 @@
 - id: qursasmeni
   ka: ყურსასმენი
   en: headphones
-  usage: Literally "ear-listener", from ყური. It covers earbuds too, often as the plural ყურსასმენები.
+  usage: Joins ყური (ear) and სასმენი (for listening). It covers earbuds too, often as the plural ყურსასმენები.
 - id: sheiqvanet
   ka: შეიყვანეთ
   en: enter, key in (polite)

@@ -33,8 +33,8 @@
   usage: აქ (here) with -ამდე (as far as). It works for distance too, meaning "up to this point".
 - id: akhla
   ka: ახლა
-  en: now
-  usage: In speech you will often hear ეხლა, but ახლა is the standard spelling.
+  en: now; just now
+  usage: With a past verb it often means "only just". You will hear ეხლა in speech, but ახლა is the standard spelling.
 - id: akhlave
   ka: ახლავე
   en: right now; right away
@@ -168,7 +168,7 @@
     დილიდან: since the morning
     დილით: in the morning
     დილითაა: it's in the morning
-    დილის: of the morning
+    დილის: of the morning; in the morning (with a time)
 - id: dro
   ka: დრო
   en: time
@@ -263,7 +263,7 @@
 - id: tebervali
   ka: თებერვალი
   en: February
-  usage: Begins with a t, as Georgian has no f. It loses its ა in თებერვლის but keeps it in თებერვალში.
+  usage: Begins with თ where English has an f. It loses its ა in თებერვლის but keeps it in თებერვალში.
 - id: tve
   ka: თვე
   en: month
@@ -292,7 +292,7 @@
 - id: ivlisi
   ka: ივლისი
   en: July
-  usage: Only one letter away from ივნისი (June), so confirm bookings in figures.
+  usage: '"In July" is ივლისში. Make the ლ clear, or it may be heard as ივნისში (in June).'
 - id: ivnisi
   ka: ივნისი
   en: June
@@ -429,7 +429,7 @@
 - id: oktomberi
   ka: ოქტომბერი
   en: October
-  usage: Has a მ before the ბ that English lacks, just like the months on either side of it.
+  usage: Has a მ that the English name lacks, so it ends just like სექტემბერი and ნოემბერი.
 - id: paraskevi
   ka: პარასკევი
   en: Friday
@@ -498,7 +498,7 @@
   forms:
     საღამომდე: until the evening
     საღამოობით: in the evenings
-    საღამოს: in the evening
+    საღამოს: in the evening; of the evening
 - id: sezoni
   ka: სეზონი
   en: season
@@ -527,7 +527,7 @@
   usage: ღამით alone is "at night", but after a number it gives the length of a stay, as in ორი ღამით (for two nights).
   forms:
     ღამით: at night; for (so many) nights
-    ღამის: of the night
+    ღამის: of the night; at night (with a time)
 - id: qoveldghe
   ka: ყოველდღე
   en: every day
@@ -629,8 +629,8 @@
   usage: Stays singular after a number. ერთი წუთით is the everyday "just a moment".
   forms:
     წუთებიც: minutes too
-    წუთია: it's (so many) minutes
-    წუთით: for a minute, for (so many) minutes
+    წუთია: it's (so many) minutes past
+    წუთით: for a minute; for, by (so many) minutes
     წუთის: of (so many) minutes; minutes (before "ago")
     წუთში: in (so many) minutes
 - id: tsukhel
