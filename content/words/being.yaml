@@ -16,7 +16,7 @@
 - id: aris
   ka: არის
   en: is; there is
-  usage: Usually shrinks to -ა on the word before it, as in ცხელია (it's hot). It stays whole in სად არის (where is it) and არ არის (it isn't).
+  usage: Usually shrinks to -ა on the word before it, as in ცხელია (it's hot). It often stays whole in სად არის (where is it) and არ არის (it isn't), though you will also hear სადაა and არაა.
   forms:
     არიან: they are; there are
 - id: arsebobs
@@ -112,8 +112,8 @@
     იქნებით: you'll be (polite or plural)
 - id: iqo
   ka: იყო
-  en: was
-  usage: The past of არის. Its "you" forms double as commands, so კარგად იყავით (be well) is a way to say goodbye.
+  en: was; (that) you be
+  usage: The past of არის, but after უნდა or a verb of wanting it means "you be", said to a friend. იყავი and იყავით double as commands, so კარგად იყავით (be well) is a way to say goodbye.
   forms:
     ვიყავი: I was
     იყავი: be; you were (familiar)
@@ -193,7 +193,7 @@
 - id: mchirdeba
   ka: მჭირდება
   en: I need
-  usage: The thing needed takes no ending, as in ექიმი მჭირდება. With სჭირდება, whoever or whatever has the need takes -ს.
+  usage: The thing needed keeps its basic form, as in ექიმი მჭირდება. With სჭირდება, whoever or whatever has the need takes -ს.
   forms:
     გვჭირდება: we need
     გჭირდებათ: you need (polite)

@@ -128,9 +128,9 @@
     გააკეთებთ: you'll do (polite)
     გააკეთეთ: you made (polite)
     გაგიკეთებთ: we'll do for you (polite)
-    გაგიკეთებიათ: you have had done (polite)
+    გაგიკეთებიათ: you have had (an operation; polite)
     გავაკეთო: (that) I do
-    გავიკეთე: I had done
+    გავიკეთე: I had (an operation, a treatment)
     გავუკეთებ: I'll do, give to him or her
     გავუკეთოთ: (that) we do for him or her
     გაკეთებული: made, done
@@ -191,7 +191,7 @@
 - id: gastsevt
   ka: გასწევთ
   en: you'll move it aside (polite)
-  usage: For shifting a car or a chair out of the way. With ი for ს, გაიწევთ, the listener is the one who moves.
+  usage: For shifting a car or a chair out of the way. To ask a person to move over, say ხომ ვერ გაიწევთ?
 - id: gashalet
   ka: გაშალეთ
   en: spread out, unfold (polite)
@@ -293,7 +293,7 @@
 - id: damibrunet
   ka: დამიბრუნეთ
   en: give me back (polite)
-  usage: The -მი- means "to me", and with ფული the word asks for a refund. It is for returning a thing; going back yourself is დაბრუნდით.
+  usage: The -მი- means "to me", and with ფული the word asks for a refund. It is for returning a thing; "go back" is დაბრუნდით.
   forms:
     დამიბრუნებთ: you'll give me back (polite)
     დაგიბრუნებთ: I'll, we'll give you back
@@ -336,7 +336,7 @@
 - id: vagzavnit
   ka: ვაგზავნით
   en: we're sending
-  usage: Works for people and vehicles as well as parcels. Outside the present it gains გა- (away) or გამო- (this way).
+  usage: Works for people and vehicles as well as parcels. In the future and the simple past it gains გა- (away) or გამო- (this way).
   forms:
     გავგზავნოთ: (that) we send off
     გამოგგზავნათ: sent you here (polite)
@@ -378,7 +378,7 @@
 - id: visargeblo
   ka: ვისარგებლო
   en: (may I) use
-  usage: "For making use of a facility or service, which takes -ით: ტუალეტით, ლიფტით."
+  usage: "For making use of a facility or service, which takes -ით, or -თი after ო: ლიფტით, სამზარეულოთი."
   forms:
     ვსარგებლობ: I use
     ისარგებლეთ: you used; use (polite)
@@ -505,7 +505,7 @@
     მოგიტანთ: I'll bring you
     მოგიტანოთ: (shall I) bring you
     მოვიტან: I'll bring, fetch
-    მოვუტანე: I brought them
+    მოვუტანე: I brought for him, her or them
     მოიტანეთ: bring (polite)
     მოიტანენ: they'll bring
     მოიტანეს: they brought
@@ -565,7 +565,7 @@
 - id: shevtsvalo
   ka: შევცვალო
   en: (can) I change, alter
-  usage: For making something different, such as a date, a password or a plan. Forms with -ი- before ცვ are for things that change by themselves.
+  usage: For making something different, such as a date, a password or a plan. To say only that a thing has changed, use შეიცვალა.
   forms:
     შევცვალოთ: let's change
     შეიცვალა: it has changed

@@ -27,7 +27,7 @@
 - id: banani
   ka: ბანანი
   en: banana
-  usage: "Stays singular after a number or a weight: ორი ბანანი, ერთი კილო ბანანი."
+  usage: "Unlike ატამი (peach), it keeps its second ა before every ending: ბანანის, ბანანით."
 - id: barda
   ka: ბარდა
   en: peas
@@ -292,7 +292,7 @@
 - id: sezami
   ka: სეზამი
   en: sesame
-  usage: Labels may also call it ქუნჯუთი or შირბახტი, which matters if you are allergic.
+  usage: Labels may also call it ქუნჯუტი or შირბახტი, which matters if you are allergic.
   forms:
     სეზამზე: to, on sesame
 - id: simindi
@@ -339,7 +339,7 @@
   en: coriander
   usage: The fresh leaf goes into many salads, soups and stews, often listed only as მწვანილი (herbs). The dried spice is ხმელი ქინძი.
   forms:
-    ქინძის: of coriander
+    ქინძის: of coriander; coriander (before "without")
 - id: kliavi
   ka: ქლიავი
   en: plum

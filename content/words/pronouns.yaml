@@ -16,7 +16,7 @@
   usage: The ending -ნაირი means "kind of", as in ყველანაირი (every kind of). The verb often takes არ as well.
 - id: araperi
   ka: არაფერი
-  en: nothing
+  en: nothing; (not) anything
   usage: It makes the verb negative by itself. It loses its ე in არაფრის, "of nothing", the usual reply to thanks.
   forms:
     არაფერია: there's nothing
@@ -48,7 +48,7 @@
     ერთმანეთში: between ourselves, among one another
 - id: es
   ka: ეს
-  en: this
+  en: this; these
   usage: "Becomes ამ before a noun in any case but the nominative: ეს ქალაქი, but ამ ქალაქში."
   forms:
     ამ: this (before a noun with an ending)
@@ -98,7 +98,7 @@
   usage: For a stranger, an elder or more than one person. The verb that goes with it ends in -თ.
   forms:
     თქვენზე: about you
-    თქვენთან: with you; at your place
+    თქვენთან: with you; at your place; where you live
     თქვენთვის: for you
     თქვენთვისაა: it's for you; they're for you
     თქვენც: you too
@@ -108,7 +108,7 @@
   usage: 'Becomes თქვენს before a noun in the dative: თქვენს ოჯახს. The plural თქვენები means "your family".'
   forms:
     თქვენია: it's yours
-    თქვენს: your (before a noun in -ს, -ში or -ზე)
+    თქვენს: your (before a noun in -ს, -ში, -ზე or -თან)
     თქვენებსაც: to your family too
 - id: igive
   ka: იგივე
@@ -151,8 +151,8 @@
   usage: Shows no gender. When the owner is the subject of the sentence, use თავისი instead.
 - id: ra
   ka: რა
-  en: what
-  usage: Also opens exclamations, as in რა კარგია (how nice). It becomes რას as the object of most present and future verbs.
+  en: what; how; come on (casual)
+  usage: Becomes რას as the object of most present and future verbs, and asks "how much" in რა ღირს. It also opens exclamations, as in რა კარგია (how nice), and is tagged on for casual emphasis, as in კაი, რა (oh, come on).
   forms:
     რაზეა: what is it about
     რაზე: on what; to what
@@ -205,8 +205,8 @@
     რასაც: that, which (as the object)
 - id: rogor
   ka: როგორ
-  en: how
-  usage: Stands directly before the verb. როგორ არა, literally "how not", means "of course".
+  en: how; what kind of
+  usage: Before a verb it asks "how", and before a noun, as in როგორ მუსიკას, it is a form of როგორი (what kind of). როგორ არა, literally "how not", means "of course".
 - id: rogori
   ka: როგორი
   en: what kind of
@@ -301,13 +301,13 @@
 - id: sheni
   ka: შენი
   en: your (familiar)
-  usage: Goes with people you call შენ. It becomes შენს before a noun ending in -ს, -ში or -ზე.
+  usage: Becomes შენს before a noun ending in -ს, -ში or -ზე. In მესმის შენი (I understand you) it simply means "you".
   forms:
     შენს: your (before a noun in -ს, -ში or -ზე)
 - id: chemi
   ka: ჩემი
   en: my; mine
-  usage: "With the words for parents and grandparents it joins on at the end: დედაჩემი, ბაბუაჩემი. When addressing someone, say ჩემო."
+  usage: 'With the words for parents and grandparents it joins on at the end: დედაჩემი, ბაბუაჩემი. In გესმით ჩემი? (can you hear me?) it simply means "me".'
   forms:
     ჩემია: it's mine
     ჩემმა: my (before a noun in -მა or -მ)

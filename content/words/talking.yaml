@@ -253,7 +253,7 @@
 - id: kitkhulob
   ka: კითხულობ
   en: you read (familiar)
-  usage: In the present it looks the same as "you ask", and კითხვა also means a question. In other tenses the prefix წა- marks reading.
+  usage: In the present it looks the same as "you ask", and კითხვა also means a question. In commands, the future and the simple past, the prefix წა- marks reading.
   forms:
     კითხვა: reading
     კითხულობს: reads
@@ -268,7 +268,7 @@
     ლაპარაკობ: you speak (familiar)
     ლაპარაკობს: he, she speaks
     ლაპარაკი: speaking, talking
-    ვილაპარაკებთ: we'll talk
+    ვილაპარაკებთ: we'll talk; (after ნუ) let's not talk
     ვილაპარაკოთ: let's talk; (that) we talk
 - id: leksikoni
   ka: ლექსიკონი
@@ -344,7 +344,7 @@
 - id: momiqevi
   ka: მომიყევი
   en: tell me about it (familiar)
-  usage: Asks for a whole story, where მითხარი asks for one fact. The subject takes -ზე, as in ოჯახზე (about the family).
+  usage: Asks for a whole story, where მითხარი asks for one fact. The topic takes -ზე, as in ოჯახზე (about the family).
   forms:
     მოსაყოლი: to tell, to be told
 - id: mpasukhob
@@ -407,7 +407,7 @@
 - id: uqureb
   ka: უყურებ
   en: you watch, look at (familiar)
-  usage: What you watch ends in -ს in every tense, as in ფილმს (a film). Although it contains ყური (ear), it is about the eyes.
+  usage: "What you watch ends in -ს, even in the simple past: ფილმს ვუყურე (I watched a film). Although it contains ყური (ear), it is about the eyes."
   forms:
     ვუყუროთ: let's watch
     უყურებთ: you watch, look at (polite)
@@ -437,7 +437,7 @@
 - id: shenobit
   ka: შენობით
   en: informally, on familiar terms
-  usage: Means calling each other შენ, and has nothing to do with buildings. Speaking politely is თქვენობით.
+  usage: Means calling each other შენ, and has nothing to do with the word for a building, შენობა. Speaking politely is თქვენობით.
 - id: shekhedet
   ka: შეხედეთ
   en: look at (polite)
