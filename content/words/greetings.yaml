@@ -12,7 +12,7 @@
   usage: For answering a call or checking that the line is still open. Face to face, say გამარჯობა.
 - id: ara
   ka: არა
-  en: no
+  en: no; not
   usage: The answer on its own. Before a verb it shortens to არ, except in set phrases such as არა უშავს (never mind).
 - id: astsorebs
   ka: ასწორებს
@@ -143,7 +143,7 @@
   usage: Literally "ask after them for me". The people greeted keep their basic form, with no word for "to".
   forms:
     მომიკითხე: give my regards (familiar)
-    მოგიკითხა: sends you regards
+    მოგიკითხა: sends you regards (familiar)
     მოგიკითხეს: they send you regards
 - id: mkvia
   ka: მქვია
@@ -238,4 +238,4 @@
 - id: ho
   ka: ჰო
   en: yeah, yes
-  usage: The most casual of three words for yes. კი is neutral and დიახ is polite.
+  usage: Often said and typed as ხო. Keep it for friends, and answer a stranger with კი or დიახ.

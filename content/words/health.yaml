@@ -71,7 +71,7 @@
 - id: astma
   ka: ასთმა
   en: asthma
-  usage: Unlike in English, the t in the middle is sounded. An inhaler is ინჰალატორი.
+  usage: The თ is sounded as a breathy t, unlike the silent th in English. An inhaler is ინჰალატორი.
 - id: aspirini
   ka: ასპირინი
   en: aspirin
@@ -254,7 +254,7 @@
 - id: ektani
   ka: ექთანი
   en: nurse
-  usage: A shortening of ექიმის თანაშემწე, "doctor's assistant". It keeps its ა in every form.
+  usage: A shortening of ექიმის თანაშემწე, "doctor's assistant". The ა drops out in the plural, ექთნები.
   forms:
     ექთანს: nurse (as the object); to the nurse
 - id: ekimi
@@ -301,7 +301,7 @@
 - id: insulini
   ka: ინსულინი
   en: insulin
-  usage: Injected medicines are "done" in Georgian, so I take insulin is ინსულინს ვიკეთებ.
+  usage: Injected medicines are "done" in Georgian, so "I take insulin" is ინსულინს ვიკეთებ.
 - id: insulti
   ka: ინსულტი
   en: stroke
@@ -445,8 +445,8 @@
   usage: With სახე (face) or პირი (mouth) it describes a sign of stroke, ინსულტი. Say it first when you ring 112.
 - id: movitekhe
   ka: მოვიტეხე
-  en: I broke (a bone)
-  usage: The ი after ვ shows that the limb is your own, so no word for "my" is needed. A broken bone is მოტეხილი, but a broken cup or screen is გატეხილი.
+  en: I broke (part of me)
+  usage: The ი after ვ shows that the limb is your own, so no word for "my" is needed. ენა მოვიტეხე, "I broke my tongue", is said of a word that is hard to pronounce.
   forms:
     მოტეხილი: broken, fractured
     მოტეხილია: it's broken
@@ -497,7 +497,7 @@
 - id: operatsia
   ka: ოპერაცია
   en: operation; transaction
-  usage: Surgery is "done", so I had an operation is ოპერაცია გავიკეთე. At a bank or exchange booth it means a transaction.
+  usage: Surgery is "done", so "I had an operation" is ოპერაცია გავიკეთე. At a bank or exchange booth it means a transaction.
   forms:
     ოპერაციაზე: to the operation (when agreeing)
     ოპერაციამდე: before the operation
@@ -505,13 +505,13 @@
 - id: orsuli
   ka: ორსული
   en: pregnant
-  usage: Literally "two-souled". I'm pregnant is normally ორსულად ვარ, but after a number of weeks use ორსული.
+  usage: Literally "two-souled". "I'm pregnant" is normally ორსულად ვარ, but after a number of weeks use ორსული.
   forms:
     ორსულად: pregnant (with "to be")
 - id: orsuloba
   ka: ორსულობა
   en: pregnancy
-  usage: The word to look for among the warnings on a medicine leaflet. During pregnancy is ორსულობის დროს.
+  usage: The word to look for among the warnings on a medicine leaflet. "During pregnancy" is ორსულობის დროს.
   forms:
     ორსულობის: of pregnancy
 - id: palata
@@ -537,11 +537,11 @@
 - id: pediatri
   ka: პედიატრი
   en: paediatrician
-  usage: The doctor to whom Georgian parents usually take a child first. To or at the paediatrician's is პედიატრთან.
+  usage: The doctor to whom Georgian parents usually take a child first. "To the paediatrician" is პედიატრთან.
 - id: penitsilini
   ka: პენიცილინი
   en: penicillin
-  usage: Said with "ts" in the middle. To report an allergy, add -ზე and follow it with ალერგია მაქვს.
+  usage: 'Said with "ts" in the middle. The last ი drops when you report an allergy: პენიცილინზე ალერგია მაქვს.'
   forms:
     პენიცილინზე: to penicillin (of an allergy)
 - id: pirbade

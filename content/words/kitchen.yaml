@@ -33,7 +33,7 @@
 - id: gadmomighet
   ka: გადმომიღეთ
   en: serve me some (polite)
-  usage: Literally "take it across to me", from the shared dish to your plate. Without the მო, გადამიღეთ usually asks for a photo.
+  usage: Literally "take it across to me", from the shared dish to your plate. The similar გადამიღეთ usually asks for a photo.
   forms:
     გადმოვიღებ: I'll help myself
     გადმოგიღოთ: shall I serve you
@@ -73,7 +73,7 @@
 - id: gamomtskhvari
   ka: გამომცხვარი
   en: baked
-  usage: '"Freshly baked" is ახალი გამომცხვარი, with the ordinary word for new.'
+  usage: In speech, "freshly baked" is ახალი გამომცხვარი, with the ordinary word for new. In writing it is usually ახლად გამომცხვარი.
   forms:
     გამომცხვარია: it's baked
 - id: gaqinuli
@@ -115,7 +115,7 @@
 - id: dameghvara
   ka: დამეღვარა
   en: I spilt it
-  usage: Literally "it spilled on me", which shows that it was an accident. წყლები დავღვარე is the set phrase for waters breaking in labour.
+  usage: The form presents the spill as an accident that happened to you. წყლები დავღვარე is the set phrase for waters breaking in labour.
   forms:
     დავღვარე: I spilt; (my waters) broke
     იღვრება: it's spilling, leaking
@@ -136,7 +136,7 @@
 - id: dana
   ka: დანა
   en: knife
-  usage: With a knife is დანით. Cutlery is დანა-ჩანგალი, "knife-fork".
+  usage: '"With a knife" is დანით. Cutlery is დანა-ჩანგალი, "knife-fork".'
   forms:
     დანას: knife (as the object)
 - id: dana-changali
@@ -203,14 +203,14 @@
 - id: tepshi
   ka: თეფში
   en: plate
-  usage: The -ში belongs to the word, so "on the plate" is თეფშზე. Newlyweds break one underfoot for luck.
+  usage: The last two letters are not the ending "in", and "on the plate" is თეფშზე. Newlyweds break one underfoot for luck.
   forms:
     თეფშები: plates
     თეფშს: plate (as the object)
 - id: tone
   ka: თონე
   en: clay oven; bakery
-  usage: A round, well-shaped oven in which loaves bake stuck to the wall. Bakeries that use one put the word on their sign.
+  usage: A round oven, shaped like a well, in which loaves bake stuck to the wall. Bakeries that use one put the word on their sign.
 - id: isadilet
   ka: ისადილეთ
   en: have lunch (polite)
@@ -236,7 +236,7 @@
   usage: Guesthouses quote prices with or without it. Full board is სამჯერადი კვება, "three-times feeding".
   forms:
     კვებით: with meals
-    კვების: of meals
+    კვების: of meals; meals (before "without")
 - id: kovzi
   ka: კოვზი
   en: spoon
@@ -335,7 +335,7 @@
 - id: mshia
   ka: მშია
   en: I'm hungry
-  usage: A whole sentence, with no ვარ. The first letter shows who is hungry, so "we're hungry" is გვშია.
+  usage: A whole sentence, with no ვარ. The opening მ- means "me" and changes with the person, so "we're hungry" is გვშია.
   forms:
     გშია: you're hungry (familiar)
     გშიათ: you're hungry (polite or plural)

@@ -89,7 +89,7 @@
   en: guide, escort
   usage: Literally "one who goes along", such as a mountain guide or a guide dog. Someone who explains the sights is გიდი.
   forms:
-    გამყოლის: of a guide
+    გამყოლის: of a guide; a guide (before "without")
 - id: garderobi
   ka: გარდერობი
   en: cloakroom; wardrobe
@@ -171,7 +171,7 @@
 - id: violino
   ka: ვიოლინო
   en: violin
-  usage: 'Georgians play "on" an instrument: ვიოლინოზე უკრავს, he or she plays the violin.'
+  usage: Its bow is ხემი, and a violinist is მევიოლინე.
 - id: vitsekvot
   ka: ვიცეკვოთ
   en: let's dance
@@ -204,7 +204,7 @@
 - id: tasi
   ka: თასი
   en: cup, trophy
-  usage: Also a ceremonial drinking bowl, but never a teacup. The World Cup is მსოფლიო თასი.
+  usage: Also a ceremonial drinking bowl, but never a teacup. The Rugby World Cup is რაგბის მსოფლიო თასი.
 - id: teatri
   ka: თეატრი
   en: theatre
@@ -267,7 +267,7 @@
 - id: kontserti
   ka: კონცერტი
   en: concert
-  usage: Like other events it takes -ზე for "to" and "at", whereas buildings take -ში.
+  usage: It takes -ზე for both "to" and "at", whereas the theatre and the cinema take -ში.
   forms:
     კონცერტზე: to, at the concert
     კონცერტის: of, for the concert
@@ -530,7 +530,7 @@
   en: stunt, trick
   usage: An acrobatic move, such as the spins that a paragliding pilot may offer. A conjuring trick is ფოკუსი.
   forms:
-    ტრიუკების: of stunts
+    ტრიუკების: of stunts; stunts (before "without")
 - id: ukravs
   ka: უკრავს
   en: plays (music)
@@ -541,7 +541,7 @@
 - id: unagiri
   ka: უნაგირი
   en: saddle
-  usage: You sit "on" it in Georgian, უნაგირზე. The stirrup is უზანგი.
+  usage: The stirrup that hangs from it is უზანგი, and a rein is სადავე.
 - id: panduri
   ka: ფანდური
   en: panduri (folk lute)

@@ -38,7 +38,7 @@
 - id: gadabrundit
   ka: გადაბრუნდით
   en: turn over (polite)
-  usage: Heard on a massage slab or a doctor's couch. It asks you to roll over yourself, unlike გადააბრუნეთ.
+  usage: Heard on a massage slab or a doctor's couch, asking you to roll over. To have a thing turned over, say გადააბრუნეთ.
 - id: gadadit
   ka: გადადით
   en: cross; go across (polite)
@@ -49,13 +49,13 @@
     გადავიდნენ: (that) they cross
     გადავედი: I moved; I crossed
     გადავდივარ: I'm crossing, moving, passing over
-    გადასვლას: crossing (as the object)
+    გადასვლას: crossing (as what takes time)
     გადასვლაში: with crossing
     გადავალ: I'll cross
-    გადახვალთ: you'll cross, go off (polite)
+    გადახვალთ: you'll cross; (after ნუ) don't go off (polite)
 - id: gadis
   ka: გადის
-  en: leaves; goes out
+  en: leaves; goes out; is on
   usage: The verb for departing buses and trains. It also says where a window faces and what is on at a theatre.
   forms:
     გავიდე: (that) I go out, get out to
@@ -110,7 +110,7 @@
 - id: gamogivlit
   ka: გამოგივლით
   en: I'll, we'll call for you
-  usage: For stopping at someone's place on the way, to visit or to collect them. Calling for a third person takes გა- in place of გამო-.
+  usage: For stopping at someone's place on the way, to visit or to collect them. Calling for a third person usually takes გა- in place of გამო-.
   forms:
     გამოგივლი: I'll pick you up (familiar)
     გამოგვიარეთ: pick us up (polite)
@@ -125,7 +125,7 @@
     გამოვიდა: it came out
     გამოვალ: I'll come out
     გამოსულა: has come out
-    გამოხვალ: you'll come out (familiar)
+    გამოხვალ: you'll come out, set off (familiar)
 - id: gamomqevit
   ka: გამომყევით
   en: follow me (polite)
@@ -249,7 +249,7 @@
   en: go; keep going (polite)
   usage: About how you move rather than where you end up, so it pairs with პირდაპირ (straight on) and ნელა (slowly). Add ფეხით if you mean on foot.
   forms:
-    სიარული: walking; getting about
+    სიარული: walking; driving; getting about
 - id: irbinet
   ka: ირბინეთ
   en: run (polite)
@@ -272,7 +272,7 @@
 - id: mivdivar
   ka: მივდივარ
   en: I'm going
-  usage: On foot or by any transport. One vowel separates it from მოვდივარ, "I'm coming".
+  usage: On foot or by any transport; with no place named, it often means "I'm leaving". One vowel separates it from მოვდივარ, "I'm coming".
   forms:
     მივდივართ: we're going
     მიდის: goes; is going
@@ -287,7 +287,7 @@
     მისვლა: getting there; to get there
     მისვლას: to getting there
     მივალთ: we'll get there
-    მიხვალთ: you'll get there (polite)
+    მიხვალთ: you'll get there; (after ნუ) don't go near (polite)
     მიხვალ: you'll get there (familiar)
 - id: miitsiet
   ka: მიიწიეთ
@@ -385,7 +385,7 @@
 - id: shemovuarot
   ka: შემოვუაროთ
   en: let's go round it
-  usage: "For skirting an obstacle, which takes the dative: ტბას შემოვუაროთ (let's go round the lake)."
+  usage: "For skirting an obstacle, which ends in -ს: ტბას შემოვუაროთ (let's go round the lake)."
 - id: chadit
   ka: ჩადით
   en: go down; get off (polite)
@@ -421,7 +421,7 @@
     ჩამოხვედით: you arrived (polite)
     ჩამოხვედი: you arrived (familiar)
     ჩამოხვალთ: you'll arrive; you'll come down (polite)
-    ჩამოვალ: I'll come down, arrive
+    ჩამოვალ: I'll come down, get out, arrive
     ჩამოვალთ: we'll come down, arrive
     ჩამოვა: it will arrive here
 - id: tsavidet
@@ -441,12 +441,12 @@
     წასვლისას: on leaving
     წავალ: I'll go, leave
     წავალთ: we'll go, leave
-    წახვიდეთ: that you go, leave (polite)
+    წახვიდეთ: that you go; (after არ) don't go, don't leave (polite)
     წახვალთ: you'll go; (after ნუ) don't go
     წასული: gone, away
 - id: tsaiktse
   ka: წაიქცე
-  en: fall over (familiar)
+  en: (don't) fall over (familiar)
   usage: Follows არ in the warning called to children. It is for toppling from your feet, not for falling from a height.
 - id: tsamobrdzandit
   ka: წამობრძანდით

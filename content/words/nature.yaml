@@ -92,7 +92,7 @@
 - id: tovs
   ka: თოვს
   en: it's snowing
-  usage: A whole sentence with no word for "it", like წვიმს, it's raining.
+  usage: The ლ of თოვლი (snow) is missing from the verb. "It was snowing" is თოვდა.
 - id: ia
   ka: ია
   en: violet
@@ -141,7 +141,7 @@
 - id: mze
   ka: მზე
   en: sun
-  usage: Its ე drops in მზის, as in მზის სათვალე, sunglasses. In the sun is მზეზე.
+  usage: Its ე drops in მზის, as in მზის სათვალე, sunglasses. "In the sun" is მზეზე.
   forms:
     მზისგან: from the sun
 - id: mzis-amosvla
@@ -185,7 +185,7 @@
 - id: moghrubluli
   ka: მოღრუბლული
   en: cloudy, overcast
-  usage: From ღრუბელი (cloud), which is also the word for a sponge.
+  usage: From ღრუბელი (cloud). Forecasts also use ღრუბლიანი, and sunny is მზიანი.
   forms:
     მოღრუბლულია: it's cloudy
 - id: moqinavs
@@ -224,7 +224,7 @@
 - id: napiri
   ka: ნაპირი
   en: bank, shore
-  usage: The edge of a river, a lake or the sea. On the shore is ნაპირზე.
+  usage: The edge of a river, a lake or the sea. "On the shore" is ნაპირზე.
   forms:
     ნაპირზეა: it's on the bank
 - id: nadzvi
@@ -236,7 +236,7 @@
 - id: nisli
   ka: ნისლი
   en: fog, mist
-  usage: It's foggy is simply ნისლია, "there is fog". A misty day or mountain is ნისლიანი.
+  usage: "\"It's foggy\" is simply ნისლია, \"there is fog\". A misty day or mountain is ნისლიანი."
   forms:
     ნისლში: in the fog
 - id: palma

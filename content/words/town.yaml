@@ -177,7 +177,7 @@
   en: street
   usage: ქუჩაზე is on a particular street, while ქუჩაში is out of doors. Addresses shorten it to ქ. after the name.
   forms:
-    ქუჩაა: it's a street; street is it
+    ქუჩაა: it's a street; (which) street is it
     ქუჩაზე: on, across the street
     ქუჩას: street (as the object)
     ქუჩაში: in the street
