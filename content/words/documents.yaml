@@ -36,7 +36,7 @@
     ბინადრობის: of residence
 - id: gavasachivro
   ka: გავასაჩივრო
-  en: (how do I) appeal
+  en: (that) I appeal
   usage: Built on საჩივარი, complaint. The fine or refusal is its direct object, with no word for "against".
 - id: gavapormot
   ka: გავაფორმოთ
@@ -53,10 +53,10 @@
     გამოგიგზავნოთ: shall I send you (polite)
 - id: gamomitsert
   ka: გამომიწერთ
-  en: will you write me out
+  en: you'll write out for me (polite)
   usage: For papers that are issued to someone, such as a prescription, an invoice or a fine.
   forms:
-    გამოგიწეროთ: that I write you out, issue you
+    გამოგიწეროთ: (that) I write out for you, issue to you (polite)
 - id: ganatskhadi
   ka: განაცხადი
   en: application, filed report
@@ -81,7 +81,7 @@
     გზავნილის: of the shipment
 - id: daadastura
   ka: დაადასტურა
-  en: confirmed, approved
+  en: he, she or it confirmed, approved
   usage: From დასტური (assent). On screens, the Confirm button reads დადასტურება.
 - id: dazghveva
   ka: დაზღვევა
@@ -297,8 +297,8 @@
     რეზიდენტობის: of residency
 - id: sabazho
   ka: საბაჟო
-  en: customs
-  usage: From ბაჟი (duty). People also use it for a border crossing as a whole.
+  en: customs; border crossing
+  usage: From ბაჟი (duty). It stands alone or before a noun, as on the sign საბაჟო კონტროლი (customs control).
 - id: sabuti
   ka: საბუთი
   en: document
@@ -384,7 +384,7 @@
 - id: poni
   ka: ფონი
   en: background
-  usage: The backdrop of a photo. On a hike, the same word means a ford across a river.
+  usage: Takes -ზე for "against", so a passport photo is taken თეთრ ფონზე (against a white background).
   forms:
     ფონზე: on a background
 - id: porma
@@ -399,7 +399,7 @@
   usage: Both the service and the building. Email is ელექტრონული ფოსტა.
 - id: purtseli
   ka: ფურცელი
-  en: sheet, leaf; onion skin
+  en: sheet (of paper); onion skin
   usage: Most often a sheet of paper, but also a petal or the papery skin of an onion. Drops its ე in the plural, ფურცლები.
   forms:
     ფურცლებით: with the skins (of onions)

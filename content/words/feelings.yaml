@@ -40,15 +40,15 @@
   usage: What a photographer says to a group. To a child or one friend, say გაიღიმე.
 - id: gakotso
   ka: გაკოცო
-  en: (that) I kiss you
+  en: (that) I kiss you (familiar)
   usage: The გ at the start is the familiar "you". Friends and relatives end calls with გკოცნი, I kiss you.
 - id: gatsukhebt
   ka: გაწუხებთ
-  en: I bother, it bothers you
+  en: I bother you; bothers you (polite)
   usage: The form fits both "I" and "he, she, it". Doctors open with რა გაწუხებთ, "what is bothering you?"
   forms:
-    შეგაწუხეთ: I or we have troubled you
-    შემაწუხოთ: that you disturb me
+    შეგაწუხეთ: I or we have troubled you (polite)
+    შემაწუხოთ: that you disturb me (polite)
 - id: gerideba
   ka: გერიდება
   en: you feel shy (familiar)
@@ -110,7 +110,7 @@
     იგრძენით: feel (polite)
 - id: viziareb
   ka: ვიზიარებ
-  en: I share
+  en: I share; my condolences
   usage: Said alone to the bereaved, it is short for "I share your grief". The verb also shares opinions and internet connections.
   forms:
     გამიზიარებთ: you will share with me (polite)
@@ -232,7 +232,7 @@
     მიზნით: with the purpose
 - id: miqvars
   ka: მიყვარს
-  en: I love
+  en: I love, like
   usage: Also the normal word for lasting likes, such as a food or a hobby, so არ მიყვარს is just "I don't like". For a first impression use მომწონს.
   forms:
     გვიყვარს: we love
@@ -274,7 +274,7 @@
     მოგეწონება: you'll like (familiar)
     მოგწონთ: you like (polite)
     მოგწონს: you like (familiar)
-    მომწონხარ: I like you
+    მომწონხარ: I like you (familiar)
 - id: motsqenili
   ka: მოწყენილი
   en: sad; bored
@@ -379,7 +379,7 @@
 - id: shemiqvardi
   ka: შემიყვარდი
   en: I've fallen in love with you
-  usage: The final -ი points to "you". With -ა, შემიყვარდა, you have fallen for someone or something else, such as a city.
+  usage: The final -ი points to the familiar "you". With -ა, შემიყვარდა, you have fallen for someone or something else, such as a city.
 - id: shemogevle
   ka: შემოგევლე
   en: my darling
@@ -401,7 +401,7 @@
 - id: tsqenineba
   ka: წყენინება
   en: offending; upsetting
-  usage: The person offended appears as an owner, so შენი წყენინება means "offending you".
+  usage: The person offended goes first in the "of" or possessive form, so შენი წყენინება, literally "your offending", means offending you.
 - id: khatri
   ka: ხათრი
   en: sake; regard

@@ -85,8 +85,8 @@
   en: wake me (polite)
   usage: For being woken by someone else. "I woke up" by yourself is გამეღვიძა, and an alarm clock is მაღვიძარა.
   forms:
-    გაგაღვიძოთ: shall I or we wake you
-    გამაღვიძოთ: (could) you wake me
+    გაგაღვიძოთ: shall I or we wake you (polite)
+    გამაღვიძოთ: (could) you wake me (polite)
 - id: garemontebuli
   ka: გარემონტებული
   en: renovated
@@ -137,8 +137,8 @@
   usage: With მაქვს it says that you have a reservation, as in მაგიდა მაქვს დაჯავშნილი.
 - id: derepani
   ka: დერეფანი
-  en: corridor
-  usage: Loses its ა in დერეფნის. At customs it is the red or green channel.
+  en: corridor; channel (at customs)
+  usage: Loses its ა in დერეფნის but keeps it in დერეფანში. With nothing to declare at customs, follow მწვანე დერეფანი, the green one.
   forms:
     დერეფნის: of the corridor
 - id: divani
@@ -147,7 +147,7 @@
   usage: Any sofa, not just a backless divan. One that opens into a bed is გასაშლელი დივანი.
 - id: ezo
   ka: ეზო
-  en: courtyard, yard
+  en: courtyard, yard, garden
   usage: Both the shared courtyard of a town house and the garden around a village home.
   forms:
     ეზოდან: from the courtyard
@@ -337,7 +337,7 @@
   usage: One vowel away from ოთხი (four). Flats are described by their number of rooms, counting the living room.
   forms:
     ოთახები: rooms
-    ოთახია: rooms there are (after "how many")
+    ოთახია: it's a room; there are (so many) rooms
     ოთახის: of the room
     ოთახს: room (as the object, or what has something)
     ოთახში: in, into the room

@@ -9,7 +9,7 @@
 - id: ar
   ka: არ
   en: not
-  usage: Goes straight before the verb. It says that you do not or will not; for cannot, use ვერ.
+  usage: Goes straight before the verb and says that you do not or will not. For cannot, use ვერ, except in არ შემიძლია (I can't).
 - id: arts
   ka: არც
   en: neither, nor
@@ -45,15 +45,15 @@
 - id: ver
   ka: ვერ
   en: can't, couldn't
-  usage: Stands before an ordinary verb to show that you are unable. ვერ მოვალ is "I can't come", while არ მოვალ is "I won't".
+  usage: Shows that you are unable, so ვერ მოვალ is "I can't come" while არ მოვალ is "I won't". After ხომ it makes a polite request, like "could you".
 - id: veghar
   ka: ვეღარ
   en: can no longer
   usage: The "any more" form of ვერ. It says that you are unable to go on, where აღარ says only that you won't or don't.
 - id: tan
   ka: თან
-  en: with one, along
-  usage: As a separate word it means "with me" or "with you", as the verb shows. Joined to a noun it means at or next to.
+  en: along, with me or you
+  usage: The verb shows who has the thing, so თან მაქვს is "I have it with me". Joined to a noun, -თან means at or next to.
 - id: tu-if
   ka: თუ
   en: if
@@ -96,7 +96,7 @@
   usage: Stands directly before the word it limits. In speech მარტო often takes its place.
 - id: nu
   ka: ნუ
-  en: don't
+  en: don't; let's not
   usage: Put it before the ordinary present or future of a verb. ნერვიულობ is "you worry" and ნუ ნერვიულობ "don't worry".
 - id: nughar
   ka: ნუღარ
@@ -112,7 +112,7 @@
   usage: Often paired with ისე, in that way. როგორც გინდათ is "as you like".
 - id: rom
   ka: რომ
-  en: that; when; if
+  en: that; when; if; so that
   usage: It usually opens its clause when it means "that" and sits just before the verb when it means "when" or "if". In speech it often shrinks to რო.
 - id: rotsa
   ka: როცა

@@ -19,7 +19,7 @@
 - id: babu
   ka: ბაბუ
   en: grandpa
-  usage: The affectionate short form of ბაბუა. A grandfather calls his grandchildren ბაბუ in return.
+  usage: The affectionate short form of ბაბუა, also said kindly to a very old man. A grandfather calls his grandchildren ბაბუ in return.
 - id: babua
   ka: ბაბუა
   en: grandfather
@@ -90,7 +90,7 @@
   usage: Said to a child as a blessing, at a birthday or in thanks for a small favour.
   forms:
     გავიზარდეთ: we grew up
-    გაგეზარდოთ: may your child grow up
+    გაგეზარდოთ: may your child grow up (polite)
     გაზრდილიყვნენ: may they grow up
 - id: gankortsinebuli
   ka: განქორწინებული
@@ -240,7 +240,7 @@
 - id: vzrdi
   ka: ვზრდი
   en: I raise, bring up
-  usage: As in English, the same verb raises both children and prices. Outside the present it adds გა-.
+  usage: As in English, the same verb raises both children and prices. The future and the simple past add გა-.
   forms:
     გავზარდე: I raised
     გავზარდო: (that) I raise, increase
@@ -274,7 +274,7 @@
     კაცზე: per person, for (so many) people
     კაცის: of, for a person
     კაცისაა: it's for men
-    კაცს: man, person (as the object)
+    კაცს: man, person (as the object); for (so many) people
 - id: mazli
   ka: მაზლი
   en: brother-in-law (husband's brother)
@@ -485,7 +485,7 @@
 - id: kalishvili
   ka: ქალიშვილი
   en: daughter
-  usage: Literally "woman child"; it can also mean a young unmarried woman. Parents often just say ჩემი გოგო (my girl).
+  usage: Literally "woman child"; it can also mean a young unmarried woman or a virgin. Parents often just say ჩემი გოგო (my girl).
   forms:
     ქალიშვილის: daughter's
 - id: kvisli

@@ -109,12 +109,12 @@
   usage: For one car pulling another. A tow truck is ევაკუატორი.
 - id: gaacheret
   ka: გააჩერეთ
-  en: stop it, pull up (polite)
+  en: stop, pull over (polite)
   usage: For stopping a vehicle or another thing, and for parking. To be let off, passengers call გამიჩერეთ, "stop for me".
   forms:
     აჩერებს: it stops (of a bus)
     გააჩერებთ: you'll stop (the vehicle, polite)
-    გაგიჩეროთ: shall I stop for you
+    გაგიჩეროთ: shall I stop for you, drop you off (polite)
     გავაჩერებ: I'll stop (the vehicle)
     გავაჩერო: (may) I stop, park
     გამაჩერეთ: you stopped me (polite)
@@ -160,7 +160,7 @@
     გამავლობის: of off-road ability
 - id: gamiqolebt
   ka: გამიყოლებთ
-  en: you'll give me a lift
+  en: you'll give me a lift (polite)
   usage: Literally "you'll take me along", so it suits a driver who is going that way already. To a taxi driver say წამიყვანთ.
   forms:
     გაგვიყოლებთ: you'll give us a lift (polite)
@@ -207,7 +207,7 @@
 - id: dameshva
   ka: დამეშვა
   en: it went flat on me
-  usage: Said of საბურავი (a tyre), with -მე- showing that it is yours. The place that mends it is signed ვულკანიზაცია.
+  usage: Said of საბურავი (a tyre), and the მ in the middle is "on me". The place that mends it is signed ვულკანიზაცია.
 - id: dasabrunebeli
   ka: დასაბრუნებელი
   en: return (ticket)
@@ -390,7 +390,7 @@
 - id: mimiqvanet
   ka: მიმიყვანეთ
   en: take me there (polite)
-  usage: Stresses getting you all the way to the place, where წამიყვანეთ stresses setting off. In the present the root changes, giving მიმყავს.
+  usage: Stresses getting you all the way to the place, where წამიყვანეთ stresses setting off. The root changes in the present, as in მიმყავს (I'm taking someone).
   forms:
     მიმყავს: I'm taking (a person or animal)
 - id: mina
@@ -610,7 +610,7 @@
   usage: Opens with ღ, a gargled sound like the French r.
 - id: shemovliti
   ka: შემოვლითი
-  en: roundabout, bypassing
+  en: detour, bypass (before a noun)
   usage: From შემოვლა, going round. With გზა it marks a diversion or a bypass.
 - id: shlagbaumi
   ka: შლაგბაუმი
@@ -631,7 +631,7 @@
   en: pour in for me (polite)
   usage: "For filling a tank, bottle or takeaway cup. At a petrol station give the sum with -ის: ოცი ლარის ჩამისხით."
   forms:
-    ჩაგისხათ: (shall I) pour in for you
+    ჩაგისხათ: (shall I) pour in for you (polite)
     ჩავასხა: (should I) pour in
 - id: chamovprindi
   ka: ჩამოვფრინდი
@@ -646,7 +646,7 @@
 - id: chamoprena
   ka: ჩამოფრენა
   en: arrival (by air)
-  usage: The word on airport signs for Arrivals. Departures is გაფრენა.
+  usage: At an airport, Arrivals is either this word or მოფრენა. Departures is გაფრენა.
   forms:
     ჩამოფრენის: of arrivals
 - id: chaskhdoma
@@ -677,8 +677,8 @@
   usage: Say the destination first, with -ში, -ზე or -თან. The verb is for people, animals and cars; luggage is taken with წაიღეთ.
   forms:
     წაგვიყვანთ: you'll take us (polite)
-    წაგიყვანთ: I'll take you
-    წაიყვანა: it took away
+    წაგიყვანთ: I'll take you (polite)
+    წაიყვანა: he, she or it took away
     წაიყვანს: he or she will take, collect
     წამიყვანთ: you'll take me (polite)
 - id: tsamqvani

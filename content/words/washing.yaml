@@ -27,7 +27,7 @@
   forms:
     გავრეცხავ: I'll wash
     გარეცხვა: washing, a wash
-    გარეცხოთ: (that) you wash
+    გარეცხოთ: (that) you wash (polite)
     ირეცხება: it gets washed; it flushes
     გასარეცხი: needing a wash
 - id: gashreba
@@ -222,7 +222,7 @@
   en: cutting (hair)
   usage: A haircut is თმის შეჭრა. To ask for only a tidy-up, say შემისწორეთ.
   forms:
-    შეგჭრათ: shall I cut (your hair)
+    შეგჭრათ: shall I cut (your hair; polite)
 - id: shkhapi
   ka: შხაპი
   en: shower
