@@ -22,7 +22,7 @@
   usage: Joins გული (heart) and მკერდი (breast). It is the word a doctor uses for the whole chest.
 - id: daadzinet
   ka: დააძინეთ
-  en: put them to sleep (polite)
+  en: put to bed (polite)
   usage: For getting a child off to sleep. Change one vowel and დაიძინეთ tells the listener to go to sleep.
 - id: ena
   ka: ენა
@@ -51,7 +51,7 @@
   en: head; oneself
   usage: Also does the work of "myself" and "yourself", as in თავს კარგად ვგრძნობ, I feel well. თავი დამანებეთ means leave me alone.
   forms:
-    თავს: oneself, head (as the object)
+    თავს: oneself, head (as the object); upon (with the verb for attacking)
 - id: tavis-kala
   ka: თავის ქალა
   en: skull
@@ -253,7 +253,7 @@
 - id: kheli
   ka: ხელი
   en: hand; arm
-  usage: Covers the whole limb, so point to where it hurts. It is also part of the expression for signing, ხელის მოწერა.
+  usage: Covers the whole limb, so point to where it hurts. ხელის მოწერა is signing, and also a civil wedding.
   forms:
     ხელები: hands; arms
     ხელზე: on the hand; in hand (of pay after tax)

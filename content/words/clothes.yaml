@@ -38,7 +38,7 @@
   usage: For clothes and shoes. ფეხზე გავიხადო, literally "on the foot", is the question a guest asks at the door.
   forms:
     გაიხადეთ: undress, take it off (polite)
-    გაიხდით: you'll take off; (after ნუ) don't take off
+    გაიხდით: you'll take off; (after ნუ) don't take off (polite)
 - id: gasakhdeli
   ka: გასახდელი
   en: fitting room; changing room
@@ -272,7 +272,7 @@
 - id: kolga
   ka: ქოლგა
   en: umbrella
-  usage: Covers a beach parasol as well as an umbrella for rain.
+  usage: Covers a beach parasol too, which can be specified as მზის ქოლგა, "sun umbrella".
 - id: kudi-hat
   ka: ქუდი
   en: hat, cap
@@ -304,7 +304,7 @@
 - id: shemoikhviet
   ka: შემოიხვიეთ
   en: wrap round yourself (polite)
-  usage: The შემო- means around. Many churches keep wrap-around skirts at the door for women in trousers.
+  usage: The შემო- means "around", and the part of the body takes -ზე, as in წელზე (round the waist). You may hear it when handed a wrap skirt at a church door.
 - id: shorti
   ka: შორტი
   en: shorts

@@ -53,7 +53,7 @@
     გოდორში: into the big basket
 - id: davliot
   ka: დავლიოთ
-  en: let's drink
+  en: let's drink; (that) we drink
   usage: Also the verb for taking tablets. The present comes from a different root, ვსვამ.
   forms:
     დავლიო: (that) I drink, take
@@ -69,8 +69,8 @@
   en: pour me (polite)
   usage: The verb for serving a drink at table. Pouring into a tank or container begins with ჩა- instead.
   forms:
-    დაგისხათ: (shall I) pour you
-    დამისხამთ: you'll pour me; (don't) pour me
+    დაგისხათ: (shall I) pour you (polite)
+    დამისხამთ: you'll pour me; (don't) pour me (polite)
     ასხამთ: you pour (polite)
 - id: degustatsia
   ka: დეგუსტაცია
@@ -295,7 +295,7 @@
   en: juice; broth
   usage: The fruit goes first in its "of" form, as in ვაშლის წვენი. It is also the broth inside a khinkali.
   forms:
-    წვენითაა: it's with juice
+    წვენითაა: it's (made) with juice
 - id: tsuravt
   ka: წურავთ
   en: you press (polite or plural)

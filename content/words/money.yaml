@@ -68,10 +68,10 @@
   usage: Literally "turning". In a language lesson the same word means a grammatical case.
 - id: gadavikhado
   ka: გადავიხადო
-  en: shall I pay
+  en: shall I pay; (that) I pay
   usage: The means of payment takes -ით, as in ბარათით. Georgians also "pay" thanks, and the same verb is used for holding a wedding or a memorial meal.
   forms:
-    გადაგიხადოთ: that I or we pay you, repay you
+    გადაგიხადოთ: that I or we pay, repay you; give you (thanks)
     გადავიხადე: I paid
     გადავიხადოთ: that we pay
     გადაიხადოთ: that you pay (polite)
@@ -154,9 +154,9 @@
 - id: damebloka
   ka: დამებლოკა
   en: mine got blocked
-  usage: The -მე- shows that it happened without your meaning it, so the card or phone needs no "my". To have one blocked, say გთხოვთ, დაბლოკოთ.
+  usage: The -მე- shows that it happened to you, so the card or phone needs no "my". To have one blocked, say გთხოვთ, დაბლოკოთ.
   forms:
-    დაბლოკოთ: (that) you block
+    დაბლოკოთ: (that) you block (polite)
 - id: dameritskha
   ka: დამერიცხა
   en: I was charged
@@ -272,7 +272,7 @@
 - id: kalkulatori
   ka: კალკულატორი
   en: calculator
-  usage: Market sellers often type the price on one for you to read. What is shown is "on" it, with -ზე.
+  usage: Market sellers often type the price on one for you to read. To ask for that, say კალკულატორზე მაჩვენეთ.
   forms:
     კალკულატორზე: on the calculator
 - id: klienti
@@ -469,7 +469,7 @@
 - id: puli
   ka: ფული
   en: money
-  usage: Cash is ნაღდი ფული and small change is ხურდა. Sound the ლ clearly, or it may be taken for პური (bread).
+  usage: Cash is ნაღდი ფული and small change is ხურდა. Keep it apart from პური (bread), which has the sharp პ and an რ.
   forms:
     ფულის: of money
     ფულს: money (as the object)
@@ -493,7 +493,7 @@
 - id: ghirs
   ka: ღირს
   en: it costs; it's worth
-  usage: The usual question is რა ღირს, literally "what does it cost". არ ღირს means "it isn't worth it".
+  usage: The usual question is რა ღირს, with "what" where English has "how much". არ ღირს means "it isn't worth it".
   forms:
     ეღირება: it will cost
 - id: shekveta
@@ -570,7 +570,7 @@
 - id: tsuni
   ka: წუნი
   en: defect; fault
-  usage: A flaw in goods or workmanship. Something flawless is უნაკლო.
+  usage: A flaw in goods or workmanship. To return something, say წუნი აქვს, "it has a defect".
 - id: kharji
   ka: ხარჯი
   en: cost; expense

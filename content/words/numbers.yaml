@@ -24,7 +24,7 @@
   en: hundred
   usage: 'Drops its -ი when another number follows: ას ოცი is 120. No word for "one" goes before it.'
   forms:
-    ას: hundred (before a number or a noun in -ს)
+    ას: hundred (before a further number, or a noun with an ending)
 - id: bevri
   ka: ბევრი
   en: many; much; a lot
@@ -56,9 +56,9 @@
 - id: erti
   ka: ერთი
   en: one
-  usage: Often stands in for English "a" when ordering. It shortens to ერთ before a noun ending in -ს, -ში or -ზე.
+  usage: Stands in for English "a" when ordering, and can mean "the same". It shortens to ერთ before an object in -ს and before a noun in -ში or -ზე.
   forms:
-    ერთ: one (before a noun with an ending)
+    ერთ: one; the same (before a noun with an ending)
     ერთიდან: from one
     ერთს: one (as the object)
     ერთსა: one (in "one and the same")
@@ -309,8 +309,8 @@
   usage: On the clock it looks ahead to the coming hour, so შვიდის ნახევარი, "half of seven", is half past six.
   forms:
     ნახევარ: half (before a noun with an ending)
-    ნახევარზე: at half (an hour before the hour named)
-    ნახევარია: it's half (an hour before the hour named)
+    ნახევარზე: at half past (the number before it is the coming hour)
+    ნახევარია: it's half past (the number before it is the coming hour)
     ნახევრად: half, semi-
 - id: nomeri
   ka: ნომერი
@@ -339,8 +339,8 @@
   usage: Minutes past the hour belong to the coming hour, so ოთხის ათი წუთი, "ten minutes of four", is ten past three.
   forms:
     ოთხად: into four
-    ოთხზე: by four
-    ოთხის: of four
+    ოთხზე: by four (in measurements); at four
+    ოთხის: of four (past three, on the clock)
 - id: otkhive
   ka: ოთხივე
   en: all four
@@ -452,13 +452,13 @@
   usage: One o'clock is პირველი საათი, "the first hour", while ერთი საათი is one hour. The other hours use plain numbers.
   forms:
     პირველ: first; one (o'clock), before a noun with an ending
-    პირველის: of one o'clock
+    პირველის: of one o'clock (past twelve, on the clock)
 - id: protsenti
   ka: პროცენტი
   en: per cent
   usage: At a bank it also means interest, and in a restaurant it is shorthand for the service charge.
   forms:
-    პროცენტია: per cent it is
+    პროცენტია: it's (so many) per cent
 - id: rva
   ka: რვა
   en: eight
@@ -468,7 +468,7 @@
     რვამდე: up to eight
     რვას: to eight (telling the time)
     რვიდან: from eight
-    რვის: of eight
+    რვის: of eight (past seven, on the clock)
 - id: rvaasi
   ka: რვაასი
   en: eight hundred
@@ -483,14 +483,14 @@
 - id: samasi
   ka: სამასი
   en: three hundred
-  usage: Loses its last ი when another number follows, as in სამას ოცი (320).
+  usage: It begins like სამოცი (sixty), so listen to the end in prices. სამი ათასი is three thousand.
 - id: sami
   ka: სამი
   en: three
   usage: At three o'clock is სამ საათზე, but სამის ნახევარი, "half of three", is half past two.
   forms:
     სამ: three (before a noun with an ending)
-    სამის: of three
+    სამის: of three (past two, on the clock)
     სამნი: three (of us, of them)
 - id: samotsdaati
   ka: სამოცდაათი
@@ -546,7 +546,7 @@
   usage: შვიდის ნახევარი, "half of seven", is half past six. Do not confuse the word with შვილი (child).
   forms:
     შვიდ: seven (before a noun with an ending)
-    შვიდის: of seven
+    შვიდის: of seven (past six, on the clock)
 - id: chaeteva
   ka: ჩაეტევა
   en: it will fit in
@@ -562,7 +562,7 @@
 - id: tsali
   ka: ცალი
   en: piece, single item
-  usage: Follows a number when you buy by count rather than weight, as in ხუთი ცალი. Without a number it means one of a pair.
+  usage: Follows a number when you buy by count rather than weight, as in ხუთი ცალი. Alone it means "each" in a price, and before a noun it can be one of a pair.
 - id: tsameti
   ka: ცამეტი
   en: thirteen
@@ -598,7 +598,7 @@
 - id: khutasi
   ka: ხუთასი
   en: five hundred
-  usage: Loses its last ი when another number follows, as in ხუთას ოცი (520).
+  usage: 1,500 is ათას ხუთასი, "thousand five hundred". When buying food, ნახევარი კილო (half a kilo) is more usual than ხუთასი გრამი.
 - id: khuti
   ka: ხუთი
   en: five

@@ -56,7 +56,7 @@
   en: Adjara
   usage: The region on the Black Sea next to Turkey, with Batumi as its capital.
   forms:
-    აჭარას: to Adjara
+    აჭარას: to Adjara (in a toast)
     აჭარიდან: from Adjara
 - id: akhaltsikhe
   ka: ახალციხე
@@ -273,7 +273,7 @@
 - id: megruli
   ka: მეგრული
   en: Megrelian
-  usage: Describes things from Samegrelo; a person is მეგრელი. On a menu it alone means the khachapuri with extra cheese on top.
+  usage: Describes things from Samegrelo; a person is მეგრელი. By itself on a menu it means the khachapuri with extra cheese on top.
 - id: mestia
   ka: მესტია
   en: Mestia
@@ -397,8 +397,8 @@
   en: homeland
   usage: Built on მშობელი (parent). It gets a toast of its own at most feasts.
   forms:
-    სამშობლოს: to the homeland
-    სამშობლოსაც: to the homeland too
+    სამშობლოს: to the homeland (in a toast)
+    სამშობლოსაც: to the homeland too (in a toast)
 - id: saokupatsio
   ka: საოკუპაციო
   en: occupation (before a noun)
@@ -451,7 +451,7 @@
   forms:
     სოფლებში: in the villages
     სოფლიდან: from the village
-    სოფლის: of the village
+    სოფლის: of the village; home-reared
     სოფლისკენ: towards the village
 - id: stamboli
   ka: სტამბოლი

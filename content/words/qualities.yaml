@@ -87,7 +87,7 @@
 - id: didi
   ka: დიდი
   en: big; great
-  usage: 'Of a person it means grown up, so at a ticket desk it is an adult. Thanks are "big" too: დიდი მადლობა.'
+  usage: Of a person it means grown up, so at a ticket desk it is an adult. Thanks are "big" too, დიდი მადლობა, and so is a long time, დიდი ხანი.
   forms:
     დიდ: big, great (before a noun in -ს, -ში or -ზე)
     დიდები: grown-ups; big ones
@@ -124,7 +124,7 @@
 - id: tbili
   ka: თბილი
   en: warm
-  usage: Describes water, clothes, words and people's natures. For "I feel warm" say მთბილა.
+  usage: Describes water, clothes, words and people's natures. Of the weather or a room, say თბილა (it's warm).
   forms:
     თბილ: warm (before a noun with an ending)
     თბილია: it's warm
@@ -171,7 +171,7 @@
   en: blue, dark blue
   usage: Light blue counts as a separate colour, ცისფერი, literally "sky-coloured".
   forms:
-    ლურჯ: blue (before an object)
+    ლურჯ: blue (before a noun with an ending)
 - id: magari
   ka: მაგარი
   en: strong; hard; great
@@ -467,7 +467,7 @@
 - id: qviteli
   ka: ყვითელი
   en: yellow
-  usage: Rhymes with წითელი (red), so listen to the first sound when someone tells you which markers to follow.
+  usage: Rhymes with წითელი (red), so listen to the first sound. In the kitchen, ყვითელი ყვავილი, "yellow flower", is dried marigold.
   forms:
     ყვითელ: yellow (before a noun with an ending)
 - id: shav-tetri
@@ -506,18 +506,18 @@
   usage: Asks for the standard kind of anything. With არა- in front it becomes high praise, არაჩვეულებრივი (extraordinary).
 - id: tsal-tsalke
   ka: ცალ-ცალკე
-  en: separately, each singly
+  en: separately; separate (one each)
   usage: Doubling ცალკე spreads it over everyone or everything, as when each person pays their own bill. Its opposite is ერთად (together).
 - id: tsalke
   ka: ცალკე
-  en: separately
+  en: separately; separate
   usage: With food it means "on the side". With a price it warns that something is not included.
   forms:
     ცალკეა: it's separate; it's extra
 - id: tsivi
   ka: ცივი
   en: cold
-  usage: For things that are cold to touch or taste; of a person it means unfriendly. Menus list starters as ცივი კერძები.
+  usage: To say that you feel cold, use მცივა, since a ცივი person is an unfriendly one. Menus list cold starters as ცივი კერძები.
   forms:
     ცივია: it's cold
 - id: tsisperi
@@ -573,7 +573,7 @@
 - id: khelovnuri
   ka: ხელოვნური
   en: artificial
-  usage: Baby formula is ხელოვნური საკვები, "artificial food". Its opposite is ბუნებრივი or ნატურალური.
+  usage: The opposite of ბუნებრივი or ნატურალური (natural). Baby formula is ხელოვნური საკვები, "artificial food".
 - id: jobia
   ka: ჯობია
   en: it's better
