@@ -401,7 +401,6 @@ mitsiskvesha-gadasasvleli: underpass
 mkhari: shoulder
 mkhatvari: noto-artist
 mobiluri: noto-mobile-phone
-moghrubluli: noto-sun-behind-large-cloud
 momeshva: noto-relieved-face
 momgherali: noto-singer
 momtsons: noto-thumbs-up
@@ -647,7 +646,6 @@ simindi: noto-ear-of-corn
 sinagoga: noto-synagogue
 siqvaruli: noto-red-heart
 sirbili: noto-person-running
-siropi: syrup
 siskhli: noto-drop-of-blood
 skami: noto-chair
 skola: noto-school

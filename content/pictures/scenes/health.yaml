@@ -50,12 +50,12 @@ symptoms:
     - { name: noto-thermometer, x: 578, y: 440, width: 200, rotate: 40, shadow: no }
 injuries:
   backdrop: caucasus
-  people: [{ name: traveller-puzzled, x: 200, flip: yes }]
+  people: [{ name: traveller-worried, x: 200, flip: yes }]
   objects:
     - { name: round-bubble, x: 465, y: 500, width: 350, shadow: no }
     - { name: ankle, x: 473, y: 471, width: 290, shadow: no }
     - { name: bandage-roll, x: 520, y: 875, width: 260 }
-    - { name: noto-snake, x: 800, y: 875, width: 200 }
+    - { name: noto-backpack, x: 810, y: 875, width: 220 }
 history:
   backdrop: kitchen
   people: [grandfather]
