@@ -10,7 +10,7 @@ function intersectIds(firstIds: readonly number[], secondIds: readonly number[])
 /** Finds the documents that contain every word of `expression`, in any inflection. */
 function findStemMatch(index: SearchIndex, expression: string, quality: number): Match {
   const idsPerWord = expression.split(" ").map((word) => index.englishStems.getDocumentIds(getStemKey(word)));
-  return { documentIds: idsPerWord.reduce(intersectIds), quality };
+  return { idLists: [idsPerWord.reduce(intersectIds)], quality };
 }
 
 /** Finds the inflections, spellings and synonyms of the English word `token`. */

@@ -29,7 +29,9 @@ function getImportance(index: SearchIndex, { token, matches }: QueryTerm): numbe
   }
   const minQuality = Math.min(MATCH_QUALITY.synonym, getBestQuality(matches));
   const closeMatches = matches.filter((match) => match.quality >= minQuality);
-  const documentCount = Math.max(...closeMatches.map((match) => match.documentIds.length));
+  const documentCount = Math.max(
+    ...closeMatches.map((match) => match.idLists.reduce((count, ids) => count + ids.length, 0)),
+  );
   return Math.log(1 + index.documents.length / documentCount);
 }
 

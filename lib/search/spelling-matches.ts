@@ -6,7 +6,8 @@ import type { Vocabulary } from "./vocabulary";
 
 /** The documents that a query token matches in one way, and how closely, from 0 to 1. */
 export interface Match {
-  documentIds: readonly number[];
+  /** The document ids of each matching key. */
+  idLists: (readonly number[])[];
   quality: number;
 }
 
@@ -40,13 +41,13 @@ function listLookups(index: SearchIndex, token: string): Lookup[] {
 }
 
 export function hasDocuments(match: Match): boolean {
-  return match.documentIds.length > 0;
+  return match.idLists.some((ids) => ids.length > 0);
 }
 
 export function findExactMatches(index: SearchIndex, token: string): Match[] {
   return listLookups(index, token)
     .map(({ vocabulary, key, factor }) => ({
-      documentIds: vocabulary.getDocumentIds(key),
+      idLists: [vocabulary.getDocumentIds(key)],
       quality: MATCH_QUALITY.exact * factor,
     }))
     .filter(hasDocuments);
@@ -55,12 +56,13 @@ export function findExactMatches(index: SearchIndex, token: string): Match[] {
 /** Finds the words that start with `token` and, if it has `minSubstringLength` letters, those that contain it. */
 export function findPartialMatches(index: SearchIndex, token: string, minSubstringLength = 1): Match[] {
   const matches = listLookups(index, token).flatMap(({ vocabulary, key, factor }) => {
-    const containingKeys = vocabulary.keys.filter((candidate) => candidate.includes(key));
+    const containingKeys = vocabulary.findKeysContaining(key);
     const prefixKeys = containingKeys.filter((candidate) => candidate.startsWith(key));
     const substringKeys = key.length >= minSubstringLength ? containingKeys : [];
+    const getIds = (matchingKey: string): readonly number[] => vocabulary.getDocumentIds(matchingKey);
     return [
-      { documentIds: vocabulary.collectDocumentIds(prefixKeys), quality: MATCH_QUALITY.prefix * factor },
-      { documentIds: vocabulary.collectDocumentIds(substringKeys), quality: MATCH_QUALITY.substring * factor },
+      { idLists: prefixKeys.map(getIds), quality: MATCH_QUALITY.prefix * factor },
+      { idLists: substringKeys.map(getIds), quality: MATCH_QUALITY.substring * factor },
     ];
   });
   return matches.filter(hasDocuments);

@@ -37,7 +37,7 @@ function correctSuffix(key: string, tree: TypoTree): string[] {
 function findCorrectedMatches(index: SearchIndex, token: string, correctKey: Corrector): Match[] {
   function findInTree(key: string, tree: TypoTree): Match[] {
     return correctKey(key, tree)
-      .map((correctedKey) => ({ documentIds: tree.get(correctedKey) ?? [], quality: MATCH_QUALITY.typo }))
+      .map((correctedKey) => ({ idLists: [tree.get(correctedKey) ?? []], quality: MATCH_QUALITY.typo }))
       .filter(hasDocuments);
   }
   return [

@@ -1,7 +1,9 @@
-/** An inverted index: the ids of the documents that contain each key. */
+/** An inverted index: the ids of the documents that contain each key. Add every document before the first lookup. */
 export class Vocabulary {
   readonly keys: string[] = [];
   private readonly documentIdsByKey = new Map<string, number[]>();
+  /** All keys between spaces. One `indexOf` over it is much faster than an `includes` for each key. */
+  private joinedKeys?: string;
 
   addDocument(documentId: number, keys: string[]): void {
     for (const key of keys) {
@@ -19,8 +21,17 @@ export class Vocabulary {
     return this.documentIdsByKey.get(key) ?? [];
   }
 
-  collectDocumentIds(keys: string[]): number[] {
-    return keys.flatMap((key) => this.getDocumentIds(key));
+  /** `fragment` must be a non-empty string without spaces. */
+  findKeysContaining(fragment: string): string[] {
+    this.joinedKeys ??= ` ${this.keys.join(" ")} `;
+    const matchingKeys: string[] = [];
+    let offset = this.joinedKeys.indexOf(fragment);
+    while (offset !== -1) {
+      const keyEnd = this.joinedKeys.indexOf(" ", offset);
+      matchingKeys.push(this.joinedKeys.slice(this.joinedKeys.lastIndexOf(" ", offset) + 1, keyEnd));
+      offset = this.joinedKeys.indexOf(fragment, keyEnd);
+    }
+    return matchingKeys;
   }
 
   /**
