@@ -3,7 +3,7 @@ import path from "node:path";
 import fastifyCors from "@fastify/cors";
 import fastifyRateLimit from "@fastify/rate-limit";
 import fastifyStatic from "@fastify/static";
-import fastify, { type FastifyInstance } from "fastify";
+import fastify, { type FastifyInstance, LogController } from "fastify";
 
 import { getContentLayout } from "./content-layout";
 import { describeDatabaseError, openDatabase } from "./database/database";
@@ -22,9 +22,11 @@ export async function buildServer(environment: Environment): Promise<FastifyInst
   const server = fastify({
     logger: { level: environment.LOG_LEVEL },
     // A request log would hold each user's address beside the phrases that they played.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: environment.TRUSTED_PROXIES ?? false,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // The default 503 bypasses the error handler, so a CDN could cache it.
+    return503OnClosing: false,
     frameworkErrors: sendErrorResponse,
   });
   server.setErrorHandler(sendErrorResponse);

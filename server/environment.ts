@@ -11,7 +11,11 @@ const environmentSchema = z.object({
     .optional(),
   CONTENT_DIR: z.string().optional(),
   /** The comma-separated addresses or CIDR ranges of the proxies whose `X-Forwarded-For` is trusted. */
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(",").map((address) => address.trim()))
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "Expected an IP address or a CIDR range.")))
+    .optional(),
   REPORTS_PER_MINUTE: z.coerce.number().int().positive().default(60),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
 });
@@ -24,7 +28,7 @@ export function readEnvironment(): Environment {
   const variables = Object.entries(process.env).filter(([, value]) => value !== "");
   const result = environmentSchema.safeParse(Object.fromEntries(variables));
   if (!result.success) {
-    throw new Error(result.error.issues.map((issue) => `${issue.path.join(".")}: ${issue.message}`).join("\n"));
+    throw new Error(result.error.issues.map((issue) => `${String(issue.path[0])}: ${issue.message}`).join("\n"));
   }
   return result.data;
 }

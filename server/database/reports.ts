@@ -21,9 +21,9 @@ export async function insertReport(database: Database, report: Report): Promise<
   const { id, targetKind, targetId, type, comment, email, contentVersion, installId, createdAt } = report;
   await database.runQuery(
     `INSERT INTO reports (id, target_kind, target_id, type, comment, email, content_version, install_id, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, to_timestamp($9))
      ON CONFLICT (id) DO NOTHING`,
-    [id, targetKind, targetId, type, comment, email, contentVersion, installId, new Date(createdAt)],
+    [id, targetKind, targetId, type, comment, email, contentVersion, installId, Date.parse(createdAt) / 1000],
   );
 }
 

@@ -11,6 +11,9 @@ import { type ContentVersion, contentVersionSchema } from "@/lib/pack/schema";
 import { type ContentLayout, getPackFileName } from "../content-layout";
 import { HttpError, parseRequestPart } from "../http-errors";
 
+/** Matches "gzip" in Accept-Encoding, unless its weight is zero. */
+const ACCEPTS_GZIP_PATTERN = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/;
+
 const paramsSchema = z.object({ version: z.string().check(z.regex(/^\d{1,9}$/, "Expected an integer.")) });
 
 export function addContentRoutes(server: FastifyInstance, layout: ContentLayout): void {
@@ -38,7 +41,7 @@ export function addContentRoutes(server: FastifyInstance, layout: ContentLayout)
     reply
       .type("application/json")
       .headers({ "cache-control": "public, max-age=31536000, immutable", vary: "accept-encoding" });
-    return request.headers["accept-encoding"]?.includes("gzip")
+    return ACCEPTS_GZIP_PATTERN.test(request.headers["accept-encoding"] ?? "")
       ? reply.header("content-encoding", "gzip").send(compressedPack)
       : reply.send(await promisify(gunzip)(compressedPack));
   });
