@@ -1,7 +1,7 @@
 const DATABASE_TEST_PATTERN = "\\.database\\.test\\.ts$";
 
 /** Packages that ship only ES modules, which Jest cannot load untransformed. */
-const ES_MODULE_PACKAGES = ["p-map", "@iconify"];
+const ES_MODULE_PACKAGES = ["p-map", "@iconify", "mpg123-decoder", "@wasm-audio-decoders", "simple-yenc"];
 
 const commonOptions = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },

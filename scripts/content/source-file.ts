@@ -31,23 +31,20 @@ export function readSourceFile<Data>(path: string, schema: z.ZodType<Data>): Sou
     return { errors: [{ file: path, line: 1, message: "The encoding is not UTF-8. Save the file as UTF-8." }] };
   }
 
+  // The parser takes neither a no-break space for a space nor a lone carriage return for a line break.
+  const text = new TextDecoder().decode(bytes).replace(/\p{Zs}/gu, " ").replace(/\r\n?/g, "\n");
   const lineCounter = new LineCounter();
-  const document = parseDocument(new TextDecoder().decode(bytes), {
-    schema: "failsafe",
-    prettyErrors: false,
-    lineCounter,
-  });
+  const document = parseDocument(text, { schema: "failsafe", prettyErrors: false, lineCounter });
   const locateOffset = (offset: number): SourceLocation => ({ file: path, line: lineCounter.linePos(offset).line });
   const getLocation = (...keyPath: PropertyKey[]): SourceLocation => locateOffset(findOffset(document, keyPath));
 
-  const syntaxErrors = findSyntaxErrors(document).map(({ offset, message }) => ({ ...locateOffset(offset), message }));
+  const syntaxErrors = findSyntaxErrors(text, document).map(({ offset, message }) => ({ ...locateOffset(offset), message }));
   if (syntaxErrors.length > 0) {
-    return { errors: syntaxErrors };
+    // Further errors on a line follow from its first.
+    return { errors: syntaxErrors.filter((error) => error === syntaxErrors.find(({ line }) => line === error.line)) };
   }
 
-  const result = schema.safeParse(document.toJS(), {
-    error: (issue) => (issue.input === undefined ? "The field is missing." : undefined),
-  });
+  const result = schema.safeParse(document.toJS(), { error: describeMissingValue });
   if (!result.success) {
     return {
       errors: result.error.issues.map((issue) => {
@@ -63,16 +60,29 @@ export function readSourceFile<Data>(path: string, schema: z.ZodType<Data>): Sou
   return { source: { path, data: result.data, getLocation }, errors: [] };
 }
 
-function findSyntaxErrors(document: Document): { offset: number; message: string }[] {
+function describeMissingValue({ input, path = [] }: z.core.$ZodRawIssue): string | undefined {
+  if (input === null) {
+    return path.length === 0 ? "The file is empty." : "The value is empty.";
+  }
+  return input === undefined ? "The field is missing." : undefined;
+}
+
+function findSyntaxErrors(text: string, document: Document): { offset: number; message: string }[] {
+  // The parser often reports a tab as unrelated errors on other lines.
+  const tabOffset = text.search(/^ *\t[ \t]*[^\s#]/m);
+  if (tabOffset !== -1) {
+    return [{ offset: tabOffset, message: "The line is indented with a tab. Indent the file with spaces." }];
+  }
   const errors = [...document.errors, ...document.warnings].map(({ code, pos, message }) => ({
     offset: pos[0],
-    message: code === "DUPLICATE_KEY" || code === "TAB_AS_INDENT" ? `${message}.` : `${message}. ${QUOTING_HINT}`,
+    message: code === "DUPLICATE_KEY" ? `${message}.` : `${message}. ${QUOTING_HINT}`,
   }));
   // YAML accepts each of these and drops part of the text.
   visit(document, {
     Scalar(_key, { type, comment, anchor, range }) {
       const offset = range?.[0] ?? 0;
-      if (type === "PLAIN" && typeof comment === "string") {
+      const hasInlineComment = typeof comment === "string" && /^[ \t]*#/.test(text.slice(range?.[1]));
+      if (type === "PLAIN" && hasInlineComment) {
         errors.push({
           offset,
           message: `"#${comment}" is read as a comment. Put the value in double quotes, or the comment on its own line.`,

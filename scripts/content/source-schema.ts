@@ -2,11 +2,14 @@ import { z } from "zod";
 
 import { registerSchema, speakerSchema } from "@/lib/pack/schema";
 
+/** Matches format characters, except the joiner inside an emoji. */
+const INVISIBLE_CHARACTER_PATTERN = /(?!\u200d\p{Extended_Pictographic})\p{Cf}/gu;
+
 /** Removes what a word processor or a paste adds unseen: zero-width characters, soft hyphens and odd spaces. */
 export function normalizeText(value: string): string {
   return value
     .normalize("NFC")
-    .replace(/\p{Cf}/gu, "")
+    .replace(INVISIBLE_CHARACTER_PATTERN, "")
     .replace(/\s+/g, " ")
     .trim();
 }

@@ -11,9 +11,13 @@ import type { Sources } from "../sources";
 const FOREIGN_CHARACTER_PATTERN = /[^ა-ჰ ,.?!-]/u;
 const FORM_PATTERN = /^[ა-ჰ]+(-[ა-ჰ]+)*$/;
 
+/** One instance for the process, because each load adds process listeners that are never removed. */
+let hunspellPromise: Promise<Hunspell> | undefined;
+
 /** Checks the characters and the spelling of every Georgian field. */
 export async function checkGeorgianText(sources: Sources): Promise<ContentError[]> {
-  const hunspell = await loadHunspell();
+  hunspellPromise ??= loadHunspell();
+  const hunspell = await hunspellPromise;
   const errors: ContentError[] = [];
 
   function checkField(georgian: string, getLocation: () => SourceLocation): void {
@@ -33,7 +37,6 @@ export async function checkGeorgianText(sources: Sources): Promise<ContentError[
       checkField(form, () => word.getLocation("forms", form));
     }
   }
-  hunspell.dispose();
   return errors;
 }
 
