@@ -12,37 +12,38 @@ export interface Hit {
   /** The sum over the terms of the term's weight times the quality of its best match in the document. */
   score: number;
   matchedTermCount: number;
-  lastMatchedTerm: WeightedTerm;
 }
 
-/** Returns the hits in pack order. Matches whose ids lie beyond `documents` are ignored. */
-export function scoreDocuments(documents: SearchDocument[], terms: WeightedTerm[]): Hit[] {
-  const hitsById = new Array<Hit | undefined>(documents.length);
-
-  function recordMatch(term: WeightedTerm, ids: readonly number[], score: number): void {
-    for (const id of ids) {
-      const searchDocument = documents[id];
-      if (!searchDocument) {
-        continue;
-      }
-      const hit = hitsById[id];
-      if (!hit) {
-        hitsById[id] = { searchDocument, score, matchedTermCount: 1, lastMatchedTerm: term };
-      } else if (hit.lastMatchedTerm !== term) {
-        hit.score += score;
-        hit.matchedTermCount++;
-        hit.lastMatchedTerm = term;
+/** Calls `visit` once for each document that `matches` names below `documentCount`, with its best quality. */
+function visitBestMatches(matches: Match[], documentCount: number, visit: (id: number, quality: number) => void): void {
+  const visitedFlags = new Uint8Array(documentCount);
+  for (const { idLists, quality } of [...matches].sort((a, b) => b.quality - a.quality)) {
+    for (const ids of idLists) {
+      for (const id of ids) {
+        if (id < documentCount && visitedFlags[id] === 0) {
+          visitedFlags[id] = 1;
+          visit(id, quality);
+        }
       }
     }
   }
+}
 
-  for (const term of terms) {
-    // Only a term's first match in a document counts, so the best ones go first.
-    for (const { idLists, quality } of [...term.matches].sort((a, b) => b.quality - a.quality)) {
-      for (const ids of idLists) {
-        recordMatch(term, ids, term.weight * quality);
-      }
+/** Yields the hits in pack order. Matches whose ids lie beyond `documents` are ignored. */
+export function* scoreDocuments(documents: SearchDocument[], terms: WeightedTerm[]): Generator<Hit> {
+  const scores = new Float64Array(documents.length);
+  const matchedTermCounts = new Uint16Array(documents.length);
+  for (const { matches, weight } of terms) {
+    visitBestMatches(matches, documents.length, (id, quality) => {
+      scores[id] = (scores[id] ?? 0) + weight * quality;
+      matchedTermCounts[id] = (matchedTermCounts[id] ?? 0) + 1;
+    });
+  }
+  for (let id = 0; id < documents.length; id++) {
+    const matchedTermCount = matchedTermCounts[id] ?? 0;
+    const searchDocument = matchedTermCount > 0 ? documents[id] : undefined;
+    if (searchDocument) {
+      yield { searchDocument, score: scores[id] ?? 0, matchedTermCount };
     }
   }
-  return hitsById.filter((hit) => hit !== undefined);
 }

@@ -67,10 +67,10 @@ function getRelevance(hit: Hit, queryKeys: string[]): number {
 export function scoreItems(index: SearchIndex, terms: QueryTerm[]): ItemScores {
   const scores: ItemScores = { situations: new Map(), phrases: new Map(), words: new Map() };
   const queryKeys = terms.map((term) => getEnglishKey(term.token));
-  const hits = scoreDocuments(index.documents, weighTerms(index, terms)).filter(
-    (hit) => hit.matchedTermCount === terms.length || hit.score >= MIN_HIT_SCORE,
-  );
-  for (const hit of hits) {
+  for (const hit of scoreDocuments(index.documents, weighTerms(index, terms))) {
+    if (hit.matchedTermCount < terms.length && hit.score < MIN_HIT_SCORE) {
+      continue;
+    }
     const { kind, item } = hit.searchDocument.target;
     const relevance = getRelevance(hit, queryKeys);
     if (kind === "situation") {
