@@ -205,7 +205,7 @@
 - id: mikbina
   ka: მიკბინა
   en: it bit, stung me
-  usage: Used of insects as well as dogs and snakes. The biter takes -მა or -მ, as in ძაღლმა.
+  usage: Used of insects as well as dogs and snakes. The biter takes -მა or -მ in the simple past (ძაღლმა მიკბინა), but not in the present (ძაღლი იკბინება).
   forms:
     იკბინება: it bites
 - id: movepero
@@ -291,7 +291,7 @@
 - id: tkipa
   ka: ტკიპა
   en: tick
-  usage: A tick bites with the same verb as a dog, მიკბინა, and the biter takes -მ.
+  usage: A tick bites with the same verb as a dog, so "a tick bit me" is ტკიპამ მიკბინა.
   forms:
     ტკიპამ: a tick (as the doer)
     ტკიპის: of, for ticks
@@ -395,7 +395,7 @@
 - id: khari
   ka: ხარი
   en: bull, ox
-  usage: Georgian uses the one word for both. The cow is ძროხა and the calf ხბო.
+  usage: Covers both, though a breeding bull is also called ბუღა. The cow is ძროხა and the calf ხბო.
 - id: khvliki
   ka: ხვლიკი
   en: lizard

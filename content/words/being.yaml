@@ -181,7 +181,7 @@
 - id: mqavs
   ka: მყავს
   en: I have (person or animal)
-  usage: For people, animals and also cars; other things take მაქვს. When the one you have is the listener, it ends in -ხარ.
+  usage: For people, animals and also cars; other things take მაქვს. When the one you have is the listener, it ends in -ხარ, or politely -ხართ.
   forms:
     გყავთ: you have (polite or plural)
     გყავს: you have (familiar)
@@ -212,7 +212,7 @@
   en: own
   usage: Needs no "my" or "your" when the owner is clear, as in საკუთარი ბიზნესი მაქვს.
   forms:
-    საკუთარ: own (before a noun with an ending)
+    საკუთარ: own (before a noun in -ს, -ში, -ზე or -თან)
 - id: sachiro
   ka: საჭირო
   en: necessary; needed
@@ -229,7 +229,7 @@
 - id: unda
   ka: უნდა
   en: must, have to, should
-  usage: It never changes, and the next verb shows who must act. With a noun it means "wants" or "needs", as in რა თქმა უნდა (of course), literally "what saying does it need".
+  usage: As "must" it never changes, and the next verb shows who must act. With a noun it means "wants" or "needs", as in რა თქმა უნდა (of course), literally "what saying does it need".
 - id: sheidzleba
   ka: შეიძლება
   en: it's possible; may
@@ -243,7 +243,7 @@
 - id: shemidzlia
   ka: შემიძლია
   en: I can
-  usage: Its negative is არ შემიძლია, never with ვერ. შეგიძლიათ at the start of a question makes a polite request.
+  usage: "\"I can't\" is არ შემიძლია, never with ვერ, but the future is ვერ შევძლებ. შეგიძლიათ at the start of a question makes a polite request."
   forms:
     შეგვიძლია: we can
     შეგიძლიათ: you can; can you (polite)

@@ -51,7 +51,7 @@
   en: plentiful
   usage: ბარაქა (plenty) with -იანი, "having". Said of a harvest, a table or a year.
   forms:
-    ბარაქიან: plentiful (before a noun in -ს)
+    ბარაქიან: plentiful (before a noun in -ს, -ში, -ზე or -თან)
 - id: bedoba
   ka: ბედობა
   en: Bedoba, day of luck
@@ -477,7 +477,7 @@
 - id: sadghegrdzelo
   ka: სადღეგრძელო
   en: toast (when drinking)
-  usage: 'Literally "for long life". A toast is both "said" and "drunk", and its subject comes first, ending in -ის: მშობლების სადღეგრძელო.'
+  usage: 'Literally "for long life". A toast is both "said" and "drunk", and its subject comes first in its "of" form: მშობლების or საქართველოს სადღეგრძელო.'
   forms:
     სადღეგრძელოა: it's a toast
     სადღეგრძელოს: toast (as the object)

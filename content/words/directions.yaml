@@ -97,7 +97,7 @@
 - id: gverdit
   ka: გვერდით
   en: next to, beside; next-door
-  usage: Follows a noun ending in -ის, as in ბანკის გვერდით. In front of a noun it means next door.
+  usage: "Follows a noun ending in -ის, as in ბანკის გვერდით. Before a noun in -ში it means next door: გვერდით ოთახში."
 - id: gverdita
   ka: გვერდითა
   en: next, neighbouring

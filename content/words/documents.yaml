@@ -114,7 +114,7 @@
 - id: deklarireba
   ka: დეკლარირება
   en: declaring
-  usage: "The thing declared comes first and ends in -ის: ამანათის დეკლარირება (declaring a parcel)."
+  usage: "Before დეკლარირება the thing declared ends in -ის: ამანათის დეკლარირება (declaring a parcel). With დეკლარირებული it keeps its basic form."
   forms:
     დეკლარირებული: declared
     დასადეკლარირებელი: to be declared
@@ -201,7 +201,7 @@
 - id: moatseret
   ka: მოაწერეთ
   en: sign (polite)
-  usage: Goes with ხელი (hand), and the document takes -ს. Said of a couple, signing means having a civil wedding.
+  usage: "Goes with ხელი (hand), which is ხელს in the future: ხელს მოვაწერ. The document takes -ს. Said of a couple, signing means having a civil wedding."
   forms:
     მოვაწერ: I'll sign
     მოვაწერთ: we'll sign
@@ -320,7 +320,7 @@
 - id: saelcho
   ka: საელჩო
   en: embassy
-  usage: "The place of the ელჩი (ambassador). The country goes first, ending in -ის: ამერიკის საელჩო."
+  usage: 'The place of the ელჩი (ambassador). The country goes first in its "of" form: ამერიკის საელჩო, საქართველოს საელჩო.'
   forms:
     საელჩოს: embassy (as the object)
 - id: saidentipikatsio

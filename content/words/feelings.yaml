@@ -73,7 +73,7 @@
 - id: damavitsqda
   ka: დამავიწყდა
   en: I've forgotten
-  usage: The thing forgotten is the subject, as in "it slipped my mind". For an object left behind, people say დამრჩა.
+  usage: With დამავიწყდა and დამავიწყდება the thing forgotten is the subject, as in "it slipped my mind"; with დავივიწყებთ it takes -ს. For an object left behind, people say დამრჩა.
   forms:
     დაგავიწყდით: you've forgotten us
     დამავიწყდება: I'll forget
@@ -105,7 +105,7 @@
 - id: vgrdznob
   ka: ვგრძნობ
   en: I feel
-  usage: "To say how you feel, add თავს (myself) and an adverb: თავს კარგად ვგრძნობ. Without თავს it means sensing something."
+  usage: "To say how you feel, add თავს (myself) and an adverb: თავს კარგად ვგრძნობ. The command იგრძენით takes თავი instead. Without either it means sensing something."
   forms:
     იგრძენით: feel (polite)
 - id: viziareb
@@ -131,7 +131,7 @@
 - id: vpikrob
   ka: ვფიქრობ
   en: I think
-  usage: What you think about takes -ზე. For a guess, "I think so", people prefer მგონი.
+  usage: What you think about takes -ზე, as in შენზე ვფიქრობ; მოვიფიქრებ can stand alone. For a guess, "I think so", people prefer მგონი.
   forms:
     დავფიქრდებით: we'll think about it
     მოვიფიქრებ: I'll think it over

@@ -120,7 +120,7 @@
 - id: madloba
   ka: მადლობა
   en: thank you; thanks
-  usage: Strengthen it with დიდი (big), not ძალიან. What you are thankful for takes -თვის.
+  usage: 'Strengthen it with დიდი (big), not ძალიან. What you are thankful for adds -თვის to its "of" form: მადლობა დახმარებისთვის.'
 - id: mapatiet
   ka: მაპატიეთ
   en: forgive me, excuse me (polite)

@@ -195,7 +195,7 @@
 - id: gashalet
   ka: გაშალეთ
   en: spread out, unfold (polite)
-  usage: One verb for pitching a tent, opening an umbrella and stretching out your arms. With სუფრა it means laying the table.
+  usage: One verb for pitching a tent, opening an umbrella and stretching out your arms. With სუფრა (სუფრას in the future) it means laying the table.
   forms:
     გავშალო: shall I lay (the table)
     გავშალოთ: (may) we pitch, spread out
@@ -265,7 +265,7 @@
     დავკარგეთ: we lost
     დაკარგა: he, she lost
     დაკარგოთ: (that) you lose (polite)
-    დაკარგულ: lost (before a noun with an ending)
+    დაკარგულ: lost (before a noun in -ს, -ში, -ზე or -თან)
 - id: davkido
   ka: დავკიდო
   en: (that) I hang up
@@ -360,7 +360,7 @@
 - id: vedzeb
   ka: ვეძებ
   en: I'm looking for
-  usage: No word for "for" is needed. The thing sought takes -ს, as in სასტუმროს ვეძებ.
+  usage: No word for "for" is needed. The thing sought takes -ს in the present (სასტუმროს ვეძებ), but not in the command (სასტუმრო მოძებნეთ).
   forms:
     ეძებთ: you're looking for (polite)
     ვეძებთ: we're looking for
@@ -407,7 +407,7 @@
 - id: iqenebt
   ka: იყენებთ
   en: you use (polite)
-  usage: The thing used ends in -ს in the present. Commands, the future and the past add გამო- at the front.
+  usage: "The thing used takes -ს in the present (ინჰალატორს ვიყენებ), but not with გამოიყენეთ, გამოვიყენო, გამომიყენებია or გამოიყენება: სუფთა დანა გამოიყენეთ."
   forms:
     გამოვიყენო: (may) I use
     გამოიყენება: it is used

@@ -117,7 +117,7 @@
   en: contagious
   usage: Said of the illness, not of the patient. სქესობრივად გადამდები means "sexually transmitted".
   forms:
-    გადამდებ: transmitted (before a noun in -ზე or -ს)
+    გადამდებ: transmitted (before a noun in -ს, -ში, -ზე or -თან)
     გადამდებია: it's contagious
 - id: gadastsda
   ka: გადასცდა
@@ -797,7 +797,7 @@
 - id: janmrteloba
   ka: ჯანმრთელობა
   en: health
-  usage: Among the commonest wishes in toasts and greetings, where it takes -ს. After a sneeze the traditional word is იცოცხლე.
+  usage: Among the commonest wishes, taking -ს before გაუმარჯოს or გისურვებთ. After a sneeze the traditional word is იცოცხლე.
   forms:
     ჯანმრთელობას: health (as the object); to health
     ჯანმრთელობის: of health

@@ -183,7 +183,7 @@
 - id: vcham
   ka: ვჭამ
   en: I eat
-  usage: The food takes -ს, as in ხორცს არ ვჭამ. To invite a guest to eat, use the more courteous მიირთვით.
+  usage: The food takes -ს in the present and future (ხორცს არ ვჭამ), but not in the simple past, the perfect or forms like ჭამე and ვჭამოთ (ხორცი ვჭამე). Invite a guest to eat with the more courteous მიირთვით.
   forms:
     ვჭამე: I ate
     ვჭამოთ: that we eat; let's eat
@@ -420,7 +420,7 @@
   en: sweet
   usage: Also used warmly of people, memories and a life lived in harmony. Semi-sweet wine is ნახევრად ტკბილი.
   forms:
-    ტკბილ: sweet (before a noun with an ending)
+    ტკბილ: sweet (before a noun in -ს, -ში, -ზე or -თან)
     ტკბილად: sweetly, happily
     ტკბილია: it's sweet
     ტკბილო: sweet one (addressing someone)
@@ -491,7 +491,7 @@
   en: fried; roasted
   usage: On a menu it may mean done in a pan, in the oven or on a grill. Boiled is მოხარშული.
   forms:
-    შემწვარ: fried (before a noun with an ending)
+    შემწვარ: fried (before a noun in -ს, -ში, -ზე or -თან)
 - id: shereuli
   ka: შერეული
   en: mixed, mixed in

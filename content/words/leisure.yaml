@@ -195,7 +195,7 @@
 - id: tamashobs
   ka: თამაშობს
   en: plays, is playing
-  usage: For games, sport and acting, with the game ending in -ს in the present. Playing an instrument is უკრავს.
+  usage: For games, sport and acting; playing an instrument is უკრავს. The game takes -ს in the present (ფეხბურთს ვთამაშობ), but not in a suggestion or command (ჭადრაკი ვითამაშოთ).
   forms:
     ვთამაშობ: I play
     ვითამაშოთ: let's play; shall we play

@@ -206,7 +206,7 @@
 - id: vali
   ka: ვალი
   en: debt
-  usage: Also a moral duty. თქვენს ვალში ვარ, I'm in your debt, is a warm way of thanking someone.
+  usage: Also a moral duty. თქვენთან ვალში ვარ, I'm in your debt, is a warm way of thanking someone.
   forms:
     ვალში: in debt
     ვალია: it's a debt
@@ -486,7 +486,7 @@
 - id: kiraoba
   ka: ქირაობა
   en: hiring, renting
-  usage: What the customer does; the owner's side is გაქირავება. The thing hired goes first with -ის, as in მანქანის ქირაობა.
+  usage: What the customer does; the owner's side is გაქირავება. Before ქირაობა the thing hired takes -ის (მანქანის ქირაობა), but a hired car is ნაქირავები მანქანა.
   forms:
     ნაქირავები: rented, hired
     ნაქირავებია: it's rented

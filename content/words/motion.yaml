@@ -124,7 +124,7 @@
     გამოდი: come out; come round (familiar)
     გამოვიდა: it came out
     გამოვალ: I'll come out
-    გამოსულა: has come out
+    გამოსულა: has come out; (after არ) hasn't come out
     გამოხვალ: you'll come out, set off (familiar)
 - id: gamomqevit
   ka: გამომყევით
@@ -206,7 +206,7 @@
 - id: darchit
   ka: დარჩით
   en: stay; you stayed (polite)
-  usage: "The present has no და-: ვრჩები. The planned length of a stay takes -ით, as in ორი კვირით, for two weeks."
+  usage: 'The present has no და-: ვრჩები. "For two weeks" takes -ით, ორი კვირით, but a length of stay can also stand plain: ორი ღამე დავრჩი.'
   forms:
     დარჩა: is left, remains
     დავრჩე: (may I) stay
@@ -268,7 +268,7 @@
 - id: mivaghtsev
   ka: მივაღწევ
   en: I'll reach, make it
-  usage: Implies effort or doubt, unlike plain მივალ (I'll get there). The place reached takes -მდე.
+  usage: Implies effort or doubt, unlike plain მივალ (I'll get there). The place reached usually swaps its -ი for -ამდე, as in ქალაქამდე.
 - id: mivdivar
   ka: მივდივარ
   en: I'm going
@@ -282,7 +282,7 @@
 - id: mivide
   ka: მივიდე
   en: (that) I get to
-  usage: The verb for reaching a place. Ask the way with the place plus -მდე, followed by როგორ მივიდე.
+  usage: The verb for reaching a place. Ask the way with the place in -ამდე or -მდე (სადგურამდე, მეტრომდე), followed by როგორ მივიდე.
   forms:
     მისვლა: getting there; to get there
     მისვლას: to getting there

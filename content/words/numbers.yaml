@@ -3,13 +3,13 @@
   en: thousand
   usage: Literally "ten hundred", from ათი and ასი. It drops its ი when a smaller number follows.
   forms:
-    ათას: thousand (before a further number)
+    ათას: thousand (before a smaller number)
 - id: ati
   ka: ათი
   en: ten
   usage: It ends the odd tens, so thirty is ოცდაათი, "twenty and ten". The noun after it stays singular.
   forms:
-    ათ: ten (before a noun with an ending)
+    ათ: ten (before a noun in -ს, -ში, -ზე, -ად or -მდე)
     ათიდან: from ten
 - id: amdeni
   ka: ამდენი
@@ -22,9 +22,9 @@
 - id: asi
   ka: ასი
   en: hundred
-  usage: 'Drops its -ი when another number follows: ას ოცი is 120. No word for "one" goes before it.'
+  usage: 'Drops its -ი when a smaller number follows: ას ოცი is 120. No word for "one" goes before it.'
   forms:
-    ას: hundred (before a further number, or a noun with an ending)
+    ას: hundred (before a smaller number, or a noun in -ს, -ში, -ზე or -ად)
 - id: bevri
   ka: ბევრი
   en: many; much; a lot
@@ -56,9 +56,9 @@
 - id: erti
   ka: ერთი
   en: one
-  usage: Stands in for English "a" when ordering, and can mean "the same". It shortens to ერთ before an object in -ს and before a noun in -ში or -ზე.
+  usage: 'Stands in for English "a" when ordering, and can mean "the same". It shortens to ერთ before a noun in -ს, -ში, -ზე or -თან, but not in -ის or -ით: ერთი წუთით.'
   forms:
-    ერთ: one; the same (before a noun with an ending)
+    ერთ: one; the same (before a noun in -ს, -ში, -ზე or -თან)
     ერთიდან: from one
     ერთს: one (as the object)
     ერთსა: one (in "one and the same")
@@ -69,13 +69,13 @@
 - id: ekvsasi
   ka: ექვსასი
   en: six hundred
-  usage: ექვსი and ასი (hundred) in one word. It drops its -ი when more follows, as in ექვსას ოცი (620).
+  usage: ექვსი and ასი (hundred) in one word. It drops its -ი when a smaller number follows, as in ექვსას ოცი (620).
 - id: ekvsi
   ka: ექვსი
   en: six
   usage: Loses its -ი in ექვს საათზე (at six o'clock). Beware that ექვსის ნახევარი is half past five.
   forms:
-    ექვს: six (before a noun with an ending)
+    ექვს: six (before a noun in -ს, -ში, -ზე or -თან)
     ექვსამდე: until six
     ექვსზე: at six
 - id: eqopa
@@ -104,7 +104,7 @@
   en: eleven
   usage: Built as "ten, one more", with ერთი in the middle. It is easily misheard as თორმეტი, twelve.
   forms:
-    თერთმეტ: eleven (before a noun with an ending)
+    თერთმეტ: eleven (before a noun in -ს, -ში, -ზე or -თან)
     თერთმეტზე: at eleven
 - id: tekvsmeti
   ka: თექვსმეტი
@@ -133,7 +133,7 @@
   en: twelve
   usage: Has ორი, two, inside it. The emergency number 112 is read as ას თორმეტი, a hundred and twelve.
   forms:
-    თორმეტ: twelve (before a noun with an ending)
+    თორმეტ: twelve (before a noun in -ს, -ში, -ზე or -მდე)
     თორმეტზე: at twelve
     თორმეტში: to twelve (in calling 112)
 - id: tkhutmeti
@@ -141,7 +141,7 @@
   en: fifteen
   usage: Has ხუთი, five, inside it. In telling the time, a quarter is simply თხუთმეტი წუთი.
   forms:
-    თხუთმეტ: fifteen (before a noun with an ending)
+    თხუთმეტ: fifteen (before a noun in -ს, -ში, -ზე or -ად)
 - id: imdeni
   ka: იმდენი
   en: so much, so many
@@ -201,7 +201,7 @@
 - id: meate
   ka: მეათე
   en: tenth
-  usage: "Made from ათი (ten), and written მე-10 in figures. Dates use the plain number instead: ათი მაისი."
+  usage: "Made from ათი (ten), and written მე-10 in figures. The tenth of a month uses the plain number instead: ათი მაისი."
 - id: meekvse
   ka: მეექვსე
   en: sixth
@@ -263,7 +263,7 @@
   en: whole, all
   usage: All of one thing, as in მთელი დღე, all day. All of several things is ყველა.
   forms:
-    მთელ: whole, all (before a noun with an ending)
+    მთელ: whole, all (before a noun in -ს, -ში, -ზე or -თან)
 - id: mtliani
   ka: მთლიანი
   en: whole, entire
@@ -308,7 +308,7 @@
   en: half
   usage: On the clock it looks ahead to the coming hour, so შვიდის ნახევარი, "half of seven", is half past six.
   forms:
-    ნახევარ: half (before a noun with an ending)
+    ნახევარ: half (before a noun in -ს, -ში, -ზე or -თან)
     ნახევარზე: at half past (the number before it is the coming hour)
     ნახევარია: it's half past (the number before it is the coming hour)
     ნახევრად: half, semi-
@@ -370,7 +370,7 @@
   en: two
   usage: The noun after it stays singular, as in ორი დღე (two days). To tell a waiter there are two of you, say ორნი ვართ.
   forms:
-    ორ: two (before a noun with an ending)
+    ორ: two (before a noun in -ს, -ში, -ზე or -თან)
     ორნი: two (of us, of them)
 - id: orive
   ka: ორივე
@@ -387,7 +387,7 @@
   en: fifty
   usage: There is no five in it. It is ორმოცი (forty) and ათი (ten).
   forms:
-    ორმოცდაათ: fifty (before a noun with an ending)
+    ორმოცდაათ: fifty (before a noun in -ს, -ში, -ზე or -ად)
 - id: ormotsdatkhutmeti
   ka: ორმოცდათხუთმეტი
   en: fifty-five
@@ -401,7 +401,7 @@
   en: forty; fortieth-day memorial
   usage: Literally "two twenties". On its own it also names the gathering held forty days after a death.
   forms:
-    ორმოც: forty (before a noun with an ending)
+    ორმოც: forty (before a noun in -ს, -ში, -ზე or -თან)
     ორმოცს: the fortieth-day memorial (as the object)
 - id: orjer
   ka: ორჯერ
@@ -418,9 +418,9 @@
 - id: otsdaekvsi
   ka: ოცდაექვსი
   en: twenty-six
-  usage: Dates use the plain number, so ოცდაექვსი მაისი is 26 May, Georgia's Independence Day.
+  usage: Dates after the first use the plain number, so ოცდაექვსი მაისი is 26 May, Georgia's Independence Day.
   forms:
-    ოცდაექვს: twenty-six (before a noun with an ending)
+    ოცდაექვს: twenty-six (before a noun in -ს, -ში, -ზე or -თან)
 - id: otsdatertmeti
   ka: ოცდათერთმეტი
   en: thirty-one
@@ -438,20 +438,20 @@
   en: twenty-five
   usage: Only its last part changes in a sentence, as in ოცდახუთ ლარად (for twenty-five lari).
   forms:
-    ოცდახუთ: twenty-five (before a noun with an ending)
+    ოცდახუთ: twenty-five (before a noun in -ს, -ში, -ზე or -თან)
 - id: otsi
   ka: ოცი
   en: twenty
   usage: Georgian counts in twenties, so you will hear ოც inside every number from 20 to 99.
   forms:
-    ოც: twenty (before a noun with an ending)
+    ოც: twenty (before a noun in -ს, -ში, -ზე or -ად)
     ოცამდე: up to twenty
 - id: pirveli
   ka: პირველი
   en: first
   usage: One o'clock is პირველი საათი, "the first hour", while ერთი საათი is one hour. The other hours use plain numbers.
   forms:
-    პირველ: first; one (o'clock), before a noun with an ending
+    პირველ: first; one (o'clock), before a noun in -ს, -ში, -ზე or -თან
     პირველის: of one o'clock (past twelve, on the clock)
 - id: protsenti
   ka: პროცენტი
@@ -472,7 +472,7 @@
 - id: rvaasi
   ka: რვაასი
   en: eight hundred
-  usage: "რვა plus ასი, with both ა sounds kept. The final ი drops when another number follows: რვაას ათი."
+  usage: "რვა plus ასი, with both ა sounds kept. The final ი drops when a smaller number follows: რვაას ათი."
 - id: sakmarisi
   ka: საკმარისი
   en: enough
@@ -489,7 +489,7 @@
   en: three
   usage: At three o'clock is სამ საათზე, but სამის ნახევარი, "half of three", is half past two.
   forms:
-    სამ: three (before a noun with an ending)
+    სამ: three (before a noun in -ს, -ში, -ზე or -მდე)
     სამის: of three (past two, on the clock)
     სამნი: three (of us, of them)
 - id: samotsdaati
@@ -545,7 +545,7 @@
   en: seven
   usage: შვიდის ნახევარი, "half of seven", is half past six. Do not confuse the word with შვილი (child).
   forms:
-    შვიდ: seven (before a noun with an ending)
+    შვიდ: seven (before a noun in -ს, -ში, -ზე or -თან)
     შვიდის: of seven (past six, on the clock)
 - id: chaeteva
   ka: ჩაეტევა
@@ -602,7 +602,7 @@
 - id: khuti
   ka: ხუთი
   en: five
-  usage: Drops its ი before a noun ending in -ს, -ში or -ზე. In telling the time, ხუთის refers to the hour between four and five.
+  usage: Drops its ი before a noun in -ს, -ში, -ზე or -თან, but not in -ის or -ით. In telling the time, ხუთის refers to the hour between four and five.
   forms:
-    ხუთ: five (before a noun with an ending)
+    ხუთ: five (before a noun in -ს, -ში, -ზე, -ად or -მდე)
     ხუთის: of five (past four, on the clock)

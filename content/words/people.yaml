@@ -479,7 +479,7 @@
   en: woman
   usage: Names of jobs have no gender, so put ქალი in front when it matters, as in ქალი ექიმი. To address a woman, say ქალბატონო.
   forms:
-    ქალ: woman, female (before a noun with an ending)
+    ქალ: woman, female (before a noun in -ს, -ში, -ზე or -თან)
     ქალების: women's
     ქალის: woman's; for women
 - id: kalishvili

@@ -50,7 +50,7 @@
   en: local, from here
   usage: Built on აქ (here), and said of people and things alike. The matching question is სადაური (from where).
   forms:
-    აქაურ: local (before a noun with an ending)
+    აქაურ: local (before a noun in -ს, -ში, -ზე or -თან)
 - id: achara
   ka: აჭარა
   en: Adjara
@@ -498,7 +498,7 @@
   en: foreign
   usage: For things such as cards, firms and currency. A foreign person is უცხოელი.
   forms:
-    უცხოურ: foreign (before a noun with an ending)
+    უცხოურ: foreign (before a noun in -ს, -ში, -ზე or -თან)
 - id: pranguli
   ka: ფრანგული
   en: French
@@ -510,14 +510,14 @@
   en: Georgian (person)
   usage: For people only. The language, the food and other things are ქართული.
   forms:
-    ქართველ: Georgian (before a noun with an ending)
+    ქართველ: Georgian (before a noun in -ს, -ში, -ზე or -თან)
     ქართველს: a Georgian (as the object); to a Georgian
 - id: kartuli
   ka: ქართული
   en: Georgian (language or thing)
   usage: Never said of a person, who is ქართველი. You know ქართული, but you speak or write ქართულად.
   forms:
-    ქართულ: Georgian (before a noun with an ending)
+    ქართულ: Georgian (before a noun in -ს, -ში, -ზე or -თან)
     ქართულად: in, into Georgian
     ქართულის: of Georgian
     ქართულს: Georgian (as the object)

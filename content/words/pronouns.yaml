@@ -3,7 +3,7 @@
   en: no, none whatever
   usage: An emphatic "no" before a noun. არავითარ შემთხვევაში, "in no case", is a very firm refusal.
   forms:
-    არავითარ: no (before a noun with an ending)
+    არავითარ: no (before a noun in -ს, -ში, -ზე or -თან)
 - id: aravin
   ka: არავინ
   en: nobody, no one
@@ -33,9 +33,9 @@
 - id: eg
   ka: ეგ
   en: that (near you)
-  usage: For something by the listener, or something they have just said. Outside the nominative it becomes მაგ.
+  usage: For something by the listener, or something they have just said. It becomes მაგ before a noun outside the nominative, and takes endings when alone, as in მაგას.
   forms:
-    მაგ: that (before a noun with an ending)
+    მაგ: that (before a noun in -ს, -ის, -ით, -ად, -ში and the like)
     მაგას: that (as the object)
     ეგეც: that too
 - id: ertmaneti
@@ -51,7 +51,7 @@
   en: this; these
   usage: "Becomes ამ before a noun in any case but the nominative: ეს ქალაქი, but ამ ქალაქში."
   forms:
-    ამ: this (before a noun with an ending)
+    ამ: this (before a noun in -ს, -ის, -ით, -ად, -ში and the like)
     ამაზე: on this; about this; to this
     ამას: this (as the object); to this
     ამაში: in this
@@ -95,7 +95,7 @@
 - id: tkven
   ka: თქვენ
   en: you (polite or plural)
-  usage: For a stranger, an elder or more than one person. The verb that goes with it ends in -თ.
+  usage: For a stranger, an elder or more than one person. When it is the subject, the verb ends in -თ.
   forms:
     თქვენზე: about you
     თქვენთან: with you; at your place; where you live
@@ -115,14 +115,14 @@
   en: same
   usage: "Becomes იმავე before a noun outside the nominative: იმავე დღეს (the same day)."
   forms:
-    იმავე: the same (before a noun with an ending)
+    იმავე: the same (before a noun in -ს, -ის, -ით, -ად, -ში and the like)
     იგივეა: it's the same
 - id: is
   ka: ის
   en: that; he, she, it
   usage: Points to something away from both speakers, and shows no gender. Before a noun outside the nominative it becomes იმ.
   forms:
-    იმ: that (before a noun with an ending)
+    იმ: that (before a noun in -ს, -ის, -ით, -ად, -ში and the like)
 - id: isini
   ka: ისინი
   en: they; them
@@ -171,7 +171,7 @@
   en: how many, how much
   usage: The noun after it stays singular, as in რამდენი დღე? (how many days?). How long is რამდენ ხანს.
   forms:
-    რამდენ: how many, how much (before a noun with an ending)
+    რამდენ: how many, how much (before a noun in -ს, -ში, -ზე or -თან)
     რამდენად: for how much; to what degree
     რამდენია: how much is it
     რამდენის: of how much; how much worth
@@ -224,9 +224,9 @@
 - id: romeli
   ka: რომელი
   en: which
-  usage: "Drops its ი before a noun ending in -ს, -ში or -ზე. Clock time is asked with it too: რომელ საათზე, at what time."
+  usage: "Drops its ი before a noun in -ს, -ში, -ზე or -თან, but not in -ის or -ით. Clock time is asked with it too: რომელ საათზე, at what time."
   forms:
-    რომელ: which (before a noun with an ending)
+    რომელ: which (before a noun in -ს, -ში, -ზე or -მდე)
     რომელია: which one is
 - id: romelime
   ka: რომელიმე
@@ -301,9 +301,9 @@
 - id: sheni
   ka: შენი
   en: your (familiar)
-  usage: Becomes შენს before a noun ending in -ს, -ში or -ზე. In მესმის შენი (I understand you) it simply means "you".
+  usage: Becomes შენს before a noun in -ს, -ში, -ზე or -თან, but not in -ის or -ით. In მესმის შენი (I understand you) it simply means "you".
   forms:
-    შენს: your (before a noun in -ს, -ში or -ზე)
+    შენს: your (before a noun in -ს, -ში, -ზე or -თან)
 - id: chemi
   ka: ჩემი
   en: my; mine
@@ -312,7 +312,7 @@
     ჩემია: it's mine
     ჩემმა: my (before a noun in -მა or -მ)
     ჩემო: my (addressing someone)
-    ჩემს: my (before a noun in -ს, -ში or -ზე)
+    ჩემს: my (before a noun in -ს, -ში, -ზე or -თან)
 - id: chemit
   ka: ჩემით
   en: by myself
@@ -332,4 +332,4 @@
   usage: When hosts say ჩვენია of wine or cheese, they mean they made it themselves.
   forms:
     ჩვენია: it's ours; it's our own
-    ჩვენს: our (before a noun in -ს, -ში or -ზე)
+    ჩვენს: our (before a noun in -ს, -ში, -ზე or -თან)

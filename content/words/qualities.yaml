@@ -42,7 +42,7 @@
   en: new; fresh
   usage: Also means "freshly" before words like baked or squeezed. News is ახალი ამბები.
   forms:
-    ახალ: new (before a noun with an ending)
+    ახალ: new (before a noun in -ს, -ში, -ზე or -თან)
     ახალია: it's new
 - id: ganskhvaveba
   ka: განსხვავება
@@ -55,7 +55,7 @@
   en: cool
   usage: Pleasantly cool, milder than ცივი. Of the weather, say გრილა.
   forms:
-    გრილ: cool (before a noun with an ending)
+    გრილ: cool (before a noun in -ს, -ში, -ზე or -თან)
 - id: grdzeli
   ka: გრძელი
   en: long
@@ -89,14 +89,14 @@
   en: big; great
   usage: Of a person it means grown up, so at a ticket desk it is an adult. Thanks are "big" too, დიდი მადლობა, and so is a long time, დიდი ხანი.
   forms:
-    დიდ: big, great (before a noun in -ს, -ში or -ზე)
+    დიდ: big, great (before a noun in -ს, -ში, -ზე or -თან)
     დიდები: grown-ups; big ones
 - id: ertjeradi
   ka: ერთჯერადი
   en: disposable, one-off
   usage: Literally "one-time". It fits a paper cup as well as a single visit or payment.
   forms:
-    ერთჯერად: disposable (before a noun with an ending)
+    ერთჯერად: disposable (before a noun in -ს, -ში, -ზე or -თან)
     ერთჯერადად: as a one-off
 - id: vardisperi
   ka: ვარდისფერი
@@ -115,7 +115,7 @@
   en: free, vacant
   usage: For seats, rooms, people and time. Free of charge is უფასო.
   forms:
-    თავისუფალ: free (before a noun with an ending)
+    თავისუფალ: free (before a noun in -ს, -ში, -ზე or -თან)
     თავისუფალია: it's free, available
 - id: tavisuplad
   ka: თავისუფლად
@@ -126,7 +126,7 @@
   en: warm
   usage: Describes water, clothes, words and people's natures. Of the weather or a room, say თბილა (it's warm).
   forms:
-    თბილ: warm (before a noun with an ending)
+    თბილ: warm (before a noun in -ს, -ში, -ზე or -თან)
     თბილია: it's warm
     თბილად: warmly
 - id: tetri-white
@@ -134,7 +134,7 @@
   en: white
   usage: Can stand alone for white wine, and in the plural for white laundry. The small coin has the same name.
   forms:
-    თეთრ: white (before a noun with an ending)
+    თეთრ: white (before a noun in -ს, -ში, -ზე or -თან)
     თეთრები: whites, white things
     თეთრით: with the white
 - id: iisperi
@@ -152,7 +152,7 @@
   en: good; all right
   usage: On its own it accepts a suggestion. "Better" is a different word, უკეთესი.
   forms:
-    კარგ: good (before a noun with an ending)
+    კარგ: good (before a noun in -ს, -ში, -ზე or -თან)
     კარგია: it's good
     კარგო: dear (addressing someone)
 - id: kerdzo
@@ -164,14 +164,14 @@
   en: beautiful
   usage: For people, places and things. To admire something, say რა ლამაზია, how beautiful it is.
   forms:
-    ლამაზ: beautiful (before a noun with an ending)
+    ლამაზ: beautiful (before a noun in -ს, -ში, -ზე or -თან)
     ლამაზად: beautifully
 - id: lurji
   ka: ლურჯი
   en: blue, dark blue
   usage: Light blue counts as a separate colour, ცისფერი, literally "sky-coloured".
   forms:
-    ლურჯ: blue (before a noun with an ending)
+    ლურჯ: blue (before a noun in -ს, -ში, -ზე or -თან)
 - id: magari
   ka: მაგარი
   en: strong; hard; great
@@ -203,7 +203,7 @@
   en: main
   usage: Built on თავი, head. მთავარია opens a sentence with "the main thing is".
   forms:
-    მთავარ: main (before a noun with an ending)
+    მთავარ: main (before a noun in -ს, -ში, -ზე or -თან)
 - id: mokle
   ka: მოკლე
   en: short
@@ -231,13 +231,13 @@
   en: peaceful
   usage: Means free from war or trouble, and is used in wishes for a year or a journey. A calm person is მშვიდი.
   forms:
-    მშვიდობიან: peaceful (before a noun with an ending)
+    მშვიდობიან: peaceful (before a noun in -ს, -ში, -ზე or -თან)
 - id: mshrali
   ka: მშრალი
   en: dry
   usage: Describes wine too, but dried herbs and stale bread are ხმელი. მშრალი ხიდი, the Dry Bridge, is Tbilisi's flea market.
   forms:
-    მშრალ: dry (before a noun with an ending)
+    მშრალ: dry (before a noun in -ს, -ში, -ზე or -თან)
     მშრალია: it's dry
 - id: mtsire
   ka: მცირე
@@ -397,7 +397,7 @@
   en: right; correct
   usage: Also means straight or level. Right as a direction is მარჯვენა, and "you're right" is usually მართალი ხართ.
   forms:
-    სწორ: right (before a noun with an ending)
+    სწორ: right (before a noun in -ს, -ში, -ზე or -თან)
     სწორია: that's right
     სწორად: correctly
 - id: stsrapad
@@ -469,7 +469,7 @@
   en: yellow
   usage: Rhymes with წითელი (red), so listen to the first sound. In the kitchen, ყვითელი ყვავილი, "yellow flower", is dried marigold.
   forms:
-    ყვითელ: yellow (before a noun with an ending)
+    ყვითელ: yellow (before a noun in -ს, -ში, -ზე or -თან)
 - id: shav-tetri
   ka: შავ-თეთრი
   en: black and white
@@ -533,7 +533,7 @@
   en: hot
   usage: Only for temperature, never for spice, which is ცხარე. A helpline is ცხელი ხაზი, a hot line.
   forms:
-    ცხელ: hot (before a noun with an ending)
+    ცხელ: hot (before a noun in -ს, -ში, -ზე or -თან)
     ცხელია: it's hot
 - id: dzalian
   ka: ძალიან
@@ -548,7 +548,7 @@
   en: old
   usage: For things and long-standing friends, while an elderly person is მოხუცი. ძველით ახალი წელი is New Year by the old calendar, on 14 January.
   forms:
-    ძველ: old (before a noun with an ending)
+    ძველ: old (before a noun in -ს, -ში, -ზე or -თან)
     ძველით: by the old (calendar)
 - id: dzlieri
   ka: ძლიერი
@@ -565,7 +565,7 @@
   en: red
   usage: Good Friday is წითელი პარასკევი, Red Friday, when eggs are dyed. Red wine is also traditionally called შავი (black).
   forms:
-    წითელ: red (before a noun with an ending)
+    წითელ: red (before a noun in -ს, -ში, -ზე or -თან)
 - id: tsre
   ka: წრე
   en: circle

@@ -43,7 +43,7 @@
 - id: gamoudzakhet
   ka: გამოუძახეთ
   en: call, send for (polite)
-  usage: For having an ambulance, a doctor or a taxi come; simply phoning is დაურეკეთ. The service takes -ს (სასწრაფოს გამოუძახეთ), but not in ტაქსი გამომიძახეთ.
+  usage: "With გამოუძახეთ and გამოვუძახო the service takes -ს (სასწრაფოს გამოუძახეთ); with გამოიძახეთ, გამომიძახეთ and გამოვიძახე it does not (ტაქსი გამომიძახეთ). The future needs -ს: პატრულს გამოვიძახებ."
   forms:
     გამოვუძახო: shall I call, send for
     გამომიძახეთ: call, order for me (polite)

@@ -154,7 +154,7 @@
 - id: davelaparako
   ka: დაველაპარაკო
   en: (that) I speak to
-  usage: The ე before the root adds "to someone", and that person ends in -ს. It is how you ask for somebody on the phone.
+  usage: It is how you ask for somebody on the phone. The person takes -ს (გიორგის დაველაპარაკო), but -თან before the noun დალაპარაკება.
   forms:
     დალაპარაკება: having a word, to speak
     მელაპარაკე: speak to me (familiar)

@@ -142,7 +142,7 @@
 - id: damireket
   ka: დამირეკეთ
   en: call me (polite)
-  usage: "For phoning or ringing a bell, never for calling out. A person you ring takes -ს, while an office takes -ში: ბანკში დარეკეთ."
+  usage: For phoning or ringing a bell, never for calling out. A person takes -ს and a form with უ (მაშველებს დაურეკეთ), while an office takes -ში and a form without it (ბანკში დარეკეთ).
   forms:
     გირეკავთ: I'm calling you (polite)
     დაგვირეკეთ: call us (polite)

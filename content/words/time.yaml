@@ -46,7 +46,7 @@
 - id: gadavdot
   ka: გადავდოთ
   en: let's postpone
-  usage: "The new date takes -თვის, and the length of a delay takes -ით: ორი საათით."
+  usage: 'The new date adds -თვის to its "of" form, as in სხვა დღისთვის, and the length of a delay takes -ით: ორი საათით.'
   forms:
     გადაიდო: it was postponed, delayed
 - id: gazapkhuli
@@ -144,7 +144,7 @@
   en: coming (of a holiday)
   usage: Added to greetings in the days just before a feast, above all New Year and Christmas.
   forms:
-    დამდეგ: coming (before a noun in -ს)
+    დამდეგ: coming (before a noun in -ს, -ში, -ზე or -თან)
 - id: daghameba
   ka: დაღამება
   en: nightfall
@@ -205,7 +205,7 @@
   en: today's
   usage: Ask დღევანდელია? to find out whether bread or meat is fresh. Yesterday's is გუშინდელი.
   forms:
-    დღევანდელ: today's (before a noun in -ს)
+    დღევანდელ: today's (before a noun in -ს, -ში, -ზე or -თან)
     დღევანდელია: it's today's
 - id: dghes
   ka: დღეს
@@ -347,7 +347,7 @@
 - id: maisi
   ka: მაისი
   en: May
-  usage: A date takes -ს, while "in May" is მაისში. The twenty-sixth is Independence Day.
+  usage: For "on" a date it takes -ს, while "in May" is მაისში. The twenty-sixth is Independence Day.
   forms:
     მაისს: on (a date in) May
 - id: male
@@ -397,7 +397,7 @@
   en: next; future
   usage: Literally "coming". Before a week, month or year it means "next", and alone it is the future.
   forms:
-    მომავალ: next (before a noun with an ending)
+    მომავალ: next (before a noun in -ს, -ში, -ზე or -მდე)
     მომავალია: is the future
 - id: morchebit
   ka: მორჩებით
@@ -543,9 +543,9 @@
 - id: qoveli
   ka: ყოველი
   en: every, each
-  usage: Mostly used with words for time, and loses its -ი in phrases like ყოველ დილით (every morning). For people and things ყველა is more usual.
+  usage: Mostly used with words for time; for people and things ყველა is more usual. It drops its -ი before a noun in -ს or -ში (ყოველ საათში), but not in -ის (ყოველი თვის).
   forms:
-    ყოველ: every (before a noun with an ending)
+    ყოველ: every (before a noun in -ს, -ში, -ზე or -თან)
 - id: shabat-kvira
   ka: შაბათ-კვირა
   en: weekend
@@ -567,7 +567,7 @@
   en: next
   usage: Called out alone to summon the next in a queue. Before a noun in -ს or -ზე it drops its -ი and looks like the word for "after".
   forms:
-    შემდეგ: next (before a noun in -ს or -ზე)
+    შემდეგ: next (before a noun in -ს, -ში, -ზე or -თან)
     შემდეგში: next time; in future
 - id: shemodgoma
   ka: შემოდგომა
@@ -660,7 +660,7 @@
   en: tomorrow's
   usage: The adjective of ხვალ, made like გუშინდელი (yesterday's). Today's is დღევანდელი.
   forms:
-    ხვალინდელ: tomorrow's (before a noun with an ending)
+    ხვალინდელ: tomorrow's (before a noun in -ს, -ში, -ზე or -თან)
 - id: kholme
   ka: ხოლმე
   en: usually; from time to time

@@ -1,7 +1,7 @@
 - id: aashena
   ka: ააშენა
   en: he or she built
-  usage: Sound both opening vowels. The builder takes -მა or -მ, as in მეფემ ააშენა (the king built it).
+  usage: Sound both opening vowels. With ააშენა the builder takes -მა or -მ, as in მეფემ ააშენა (the king built it). With აშენდა the building is the subject, in its basic form.
   forms:
     აშენდა: it was built
 - id: adaptirebuli

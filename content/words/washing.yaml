@@ -140,7 +140,7 @@
   en: washing, laundry
   usage: Alone it is the laundry itself. Before a noun it means "for washing", as in სარეცხი მანქანა, washing machine.
   forms:
-    სარეცხ: washing (before an object noun)
+    სარეცხ: washing (before a noun in -ს, -ში, -ზე or -თან)
     სარეცხის: of, for the washing
 - id: saretskhi-mankana
   ka: სარეცხი მანქანა

@@ -58,8 +58,8 @@
   usage: Literally "at a distance", and used of both work and study. "From home" is სახლიდან.
 - id: etsevit
   ka: ეწევით
-  en: you engage in (polite)
-  usage: It has this formal sense with საქმიანობას (activity). Asked on its own, ეწევით? means "do you smoke?"
+  en: you smoke; you engage in (polite)
+  usage: Asked on its own, ეწევით? means "do you smoke?" With საქმიანობას (activity) it is the formal "engage in".
 - id: vstsavlob
   ka: ვსწავლობ
   en: I study, I'm learning
@@ -80,7 +80,7 @@
   en: individual
   usage: ინდივიდუალური მეწარმე is the official name for a sole trader. The word also describes one-to-one lessons.
   forms:
-    ინდივიდუალურ: individual (before a noun with an ending)
+    ინდივიდუალურ: individual (before a noun in -ს, -ში, -ზე, -ად or -დ)
 - id: invoisi
   ka: ინვოისი
   en: invoice

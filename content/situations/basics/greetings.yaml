@@ -73,7 +73,7 @@ phrases:
     ka: კარგად, შენ?
     register: familiar
   - id: greetings-18
-    en: I'm not bad.
+    en: Not bad.
     ka: არა მიშავს.
   - id: greetings-19
     en: So-so.

@@ -53,6 +53,7 @@ phrases:
     en: We're having the civil ceremony first.
     ka: ჯერ ხელს მოვაწერთ.
     speaker: them
+    note: Literally "first we'll sign".
   - id: weddings-15
     en: After the church we're going to the restaurant.
     ka: ჯვრისწერის შემდეგ რესტორანში მივდივართ.

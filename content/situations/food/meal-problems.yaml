@@ -8,7 +8,7 @@ patterns:
 phrases:
   - id: meal-problems-01
     en: We're still waiting for our order.
-    ka: შეკვეთას ისევ ველოდებით.
+    ka: შეკვეთას ჯერ კიდევ ველოდებით.
   - id: meal-problems-02
     en: I didn't order this.
     ka: ეს არ შემიკვეთავს.

@@ -75,7 +75,7 @@ phrases:
   - id: destinations-21
     en: Are you going to Tbilisi?
     ka: თბილისში მიდიხართ?
-    note: For "to" or "in", drop a final -ი and add -ში. Other final vowels stay.
+    note: For "to" or "in" a town, drop a final -ი and add -ში. Other final vowels stay.
   - id: destinations-22
     en: No, I'm going to Rustavi.
     ka: არა, რუსთავში მივდივარ.

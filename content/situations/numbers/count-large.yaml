@@ -53,7 +53,7 @@ phrases:
   - id: count-large-16
     en: A hundred and twenty
     ka: ას ოცი
-    note: Hundreds drop their final ი when another number follows.
+    note: Hundreds drop their final ი when a smaller number follows.
   - id: count-large-17
     en: A hundred and fifty
     ka: ას ორმოცდაათი

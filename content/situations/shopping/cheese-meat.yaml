@@ -47,7 +47,7 @@ phrases:
     ka: ერთი ქილა მაწონი მომეცით.
     note: Matsoni is a tart set yoghurt. The richer buffalo-milk kind is კამეჩის მაწონი.
   - id: cheese-meat-13
-    en: Is the meat today's?
+    en: Is the meat fresh today?
     ka: ხორცი დღევანდელია?
   - id: cheese-meat-14
     en: What do you want it for?

@@ -49,7 +49,7 @@ phrases:
     en: Please don't delete anything.
     ka: გთხოვთ, არაფერი წაშალოთ.
   - id: repairs-14
-    en: Unlock your phone, please.
+    en: Unlock your phone.
     ka: ტელეფონი განბლოკეთ.
     speaker: them
     note: Type the code yourself rather than saying it aloud.

@@ -96,7 +96,7 @@ phrases:
     en: How strong is it?
     ka: რამდენი გრადუსია?
   - id: winery-25
-    en: Careful, it's sixty per cent.
+    en: Careful, it's sixty per cent alcohol.
     ka: ფრთხილად, სამოცი გრადუსია.
     speaker: them
   - id: winery-26
