@@ -30,6 +30,20 @@ describe("a build from nothing", () => {
     expect(hashDirectory(otherProject.outputDirectory)).toEqual(hashDirectory(builtProject.outputDirectory));
   });
 
+  it("gives a long phrase the same clip whatever was synthesised before it", async () => {
+    const formatPhrase = (id: string, ending: string) =>
+      `  - { id: ${id}, en: Long, ka: "${"სად არის სასტუმრო, ".repeat(3)}${ending}" }\n`;
+    const phrases = [formatPhrase("long-01", "ძმა?"), formatPhrase("long-02", "ტაქსი?")];
+    const audioKeys = [];
+    for (const orderedPhrases of [phrases, phrases.toReversed()]) {
+      const orderedProject = new ContentProject();
+      orderedProject.editSource(TAXI_FILE, "phrases:\n", `phrases:\n${orderedPhrases.join("")}`);
+      audioKeys.push(getById((await orderedProject.buildPack()).phrases, "long-01").audioKey);
+    }
+
+    expect(audioKeys[0]).toBe(audioKeys[1]);
+  });
+
   // A change here gives every clip a new key, so every subscriber downloads all audio again.
   it("gives a phrase the same key on every machine", () => {
     expect(getById(pack.phrases, "greetings-01").audioKey).toBe("dced8d9e0d84eb357125.mp3");

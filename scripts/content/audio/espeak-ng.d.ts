@@ -13,8 +13,9 @@ declare module "@echogarden/espeak-ng-emscripten" {
     set_voice(name: string): void;
     set_volume(volume: number): void;
     set_rate(wordsPerMinute: number): void;
-    synthesize(text: string, onChunk: (samples: Int16Array, events: SynthesisEvent[]) => void): void;
+    /** `textPointer` is the heap address of a NUL-terminated UTF-8 string. */
+    synthesize(textPointer: number, onChunk: (samples: Int16Array, events: SynthesisEvent[]) => void): void;
   }
 
-  export default function loadModule(): Promise<{ HEAPU8: Uint8Array; eSpeakNGWorker: new () => Synthesizer }>;
+  export default function loadModule(): Promise<{ HEAPU8: Uint8Array; _malloc(byteCount: number): number; eSpeakNGWorker: new () => Synthesizer }>;
 }

@@ -22,9 +22,15 @@ export async function loadSynthesizer(): Promise<SynthesizeSpeech> {
     // eSpeak's output depends on its previous input. Restoring the heap makes each clip independent of build order.
     espeak.HEAPU8.set(initialHeap);
     synthesizer.set_rate(wordsPerMinute);
+    // The binding copies a string to a buffer that it tracks in JavaScript, and restoring the heap frees that buffer
+    // once a text of about 128 bytes has made it grow. A pointer bypasses it.
+    const textBytes = Buffer.from(`${text}\0`);
+    const textPointer = espeak._malloc(textBytes.length);
+    espeak.HEAPU8.set(textBytes, textPointer);
+
     const chunks: Uint8Array[] = [];
     const events: SynthesisEvent[] = [];
-    synthesizer.synthesize(text, (chunkSamples, chunkEvents) => {
+    synthesizer.synthesize(textPointer, (chunkSamples, chunkEvents) => {
       chunks.push(new Uint8Array(chunkSamples.buffer));
       events.push(...chunkEvents);
     });
