@@ -67,4 +67,6 @@ export default defineConfig(
     },
   },
   { files: TEST_FILES, extends: [typescript.configs.disableTypeChecked] },
+  // Playwright reads the dependencies of a fixture from its destructured parameter, even an empty one.
+  { files: ["e2e/**"], rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] } },
 );

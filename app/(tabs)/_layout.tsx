@@ -1,8 +1,1 @@
-import { Tabs } from "expo-router/js-tabs";
-import type { ReactElement } from "react";
-
-import { TabBar } from "@/lib/components/app-shell/tab-bar";
-
-export default function TabsLayout(): ReactElement {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
-}
+export { TabNavigator as default } from "@/lib/components/app-shell/tab-navigator";

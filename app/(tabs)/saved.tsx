@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
+import { SavedScreen } from "@/lib/components/app-shell/deferred-components";
 import { PhrasebookLoader } from "@/lib/components/common/phrasebook-loader";
-import { SavedScreen } from "@/lib/components/saved/saved-screen";
 
 export default function SavedRoute(): ReactElement {
   return (

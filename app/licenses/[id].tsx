@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { LicenseTextScreen } from "@/lib/components/settings/licenses-screen";
+import { LicenseTextScreen } from "@/lib/components/app-shell/deferred-components";
 
 export default function LicenseTextRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
+import { AllWordsScreen } from "@/lib/components/app-shell/deferred-components";
 import { PhrasebookLoader } from "@/lib/components/common/phrasebook-loader";
-import { AllWordsScreen } from "@/lib/components/words/all-words-screen";
 
 export default function AllWordsRoute(): ReactElement {
   return (

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useRuntimeNotices } from "@/lib/hooks/use-runtime-notices";
 import { useIsSheetOpen } from "@/lib/hooks/use-sheet-store";
 
-import { SheetHost } from "./sheet-host";
+import { SheetHost } from "./deferred-components";
 import { ToastHost } from "./toast-host";
 
 /** Draws sheets above the screens and toasts above both. No screen is a native modal, which would cover them. */

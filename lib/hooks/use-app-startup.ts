@@ -2,13 +2,12 @@ import { NotoSansGeorgian_400Regular } from "@expo-google-fonts/noto-sans-georgi
 import { NotoSansGeorgian_600SemiBold } from "@expo-google-fonts/noto-sans-georgian/600SemiBold";
 import { loadAsync } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
-import { type ReactNode, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 
-import { RuntimeContext } from "@/lib/contexts/runtime-context";
-import { logFailure } from "@/lib/log";
-import type { AppServices } from "@/lib/runtime/app-services";
-import { type Runtime, startRuntime } from "@/lib/runtime/start-runtime";
-import { FONT_FAMILIES } from "@/lib/theme";
+import { logFailure } from "../log";
+import type { AppServices } from "../runtime/app-services";
+import { type Runtime, startRuntime } from "../runtime/start-runtime";
+import { FONT_FAMILIES } from "../theme";
 
 const FONT_SOURCES = {
   [FONT_FAMILIES.regular]: NotoSansGeorgian_400Regular,
@@ -33,8 +32,11 @@ function startAppOnce(services: AppServices): Promise<Runtime> {
   return startup;
 }
 
-/** Holds the splash screen until the fonts and the stored state are in, so that no lock flashes for a subscriber. */
-export function RuntimeProvider({ services, children }: { services: AppServices; children: ReactNode }): ReactNode {
+/**
+ * Holds the splash screen until the fonts and the stored state are in, so that no lock flashes for a subscriber.
+ * Returns `null` until then.
+ */
+export function useAppStartup(services: AppServices): Runtime | null {
   const [startup] = useState(() => startAppOnce(services));
   const [runtime, setRuntime] = useState<Runtime | null>(null);
 
@@ -45,9 +47,8 @@ export function RuntimeProvider({ services, children }: { services: AppServices;
   useEffect(() => {
     if (runtime) {
       SplashScreen.hide();
-      runtime.packs.loadActivePack().catch(logFailure("Loading the pack"));
     }
   }, [runtime]);
 
-  return runtime && <RuntimeContext value={runtime}>{children}</RuntimeContext>;
+  return runtime;
 }
