@@ -240,6 +240,7 @@
   usage: Common in set phrases such as ამ შემთხვევაში, in this case, and არავითარ შემთხვევაში, on no account.
   forms:
     შემთხვევაში: in a case
+    შემთხვევაა: it's a case
 - id: shemidzlia
   ka: შემიძლია
   en: I can

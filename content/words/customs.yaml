@@ -122,6 +122,7 @@
     გპატიჟებთ: I'm treating, inviting you (polite)
     დაგპატიჟო: that I invite, treat you (familiar)
     დამპატიჟეთ: invite me (polite)
+    დაგპატიჟოთ: that I invite, treat you (polite)
 - id: gvestumret
   ka: გვესტუმრეთ
   en: visit us (polite)

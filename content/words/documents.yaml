@@ -205,6 +205,7 @@
   forms:
     მოვაწერ: I'll sign
     მოვაწერთ: we'll sign
+    მოვაწერო: (shall) I sign
 - id: monatsemebi
   ka: მონაცემები
   en: details, data
@@ -283,6 +284,8 @@
   ka: რეგისტრაცია
   en: registration, check-in
   usage: 'You pass through it rather than do it: რეგისტრაცია გავიარე is "I have checked in".'
+  forms:
+    რეგისტრაციის: of registration, check-in
 - id: reestri
   ka: რეესტრი
   en: registry

@@ -2,6 +2,8 @@
   ka: ალკოჰოლი
   en: alcohol
   usage: The word of doctors and the police. At the table people say სასმელი (drink) or name the drink itself.
+  forms:
+    ალკოჰოლს: alcohol (as the object)
 - id: amerikano
   ka: ამერიკანო
   en: americano
@@ -179,6 +181,7 @@
     სასმელია: it's a drink
     სასმელს: drink (as the object)
     სასმელში: in the drink
+    სასმელზე: for a drink
 - id: saperavi
   ka: საფერავი
   en: Saperavi

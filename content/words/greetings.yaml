@@ -109,6 +109,10 @@
   ka: ინებეთ
   en: here you are (polite)
   usage: Said while handing something over. To a friend, აიღე (take it) is enough.
+- id: itsotskhlet
+  ka: იცოცხლეთ
+  en: bless you (polite)
+  usage: Literally "live". Said after a sneeze, and also as a warm reply to thanks. The familiar form is იცოცხლე.
 - id: kai
   ka: კაი
   en: OK (informal)

@@ -393,6 +393,7 @@
     დაკეტე: shut, lock (familiar)
     ვკეტავთ: we lock
     კეტავთ: you lock (polite)
+    იკეტებით: you close (polite)
 - id: iketseba
   ka: იკეცება
   en: it folds

@@ -161,6 +161,10 @@
   usage: To say that you have one, use გაციებული ვარ or გავცივდი. A runny nose on its own is სურდო.
   forms:
     გაციებისთვის: for a cold
+- id: gatsiebuli
+  ka: გაციებული
+  en: ill with a cold
+  usage: With ვარ it is the illness, whereas feeling cold is მცივა. Of food it means gone cold.
 - id: gatsqent
   ka: გაწყენთ
   en: it will harm you (polite)
@@ -462,6 +466,10 @@
   usage: On medicine leaflets, გვერდითი მოვლენები heads the list of side effects.
   forms:
     მოვლენები: effects, events
+- id: momdis
+  ka: მომდის
+  en: it's flowing from me
+  usage: With სისხლი it means "I'm bleeding". Elsewhere it is "it comes to me", of a message or a bill.
 - id: momdzvra
   ka: მომძვრა
   en: mine has come off
@@ -484,6 +492,12 @@
   ka: მშობიარობა
   en: labour, childbirth
   usage: Related to მშობელი (parent). The maternity hospital to ask for is სამშობიარო.
+- id: nabakhusevi
+  ka: ნაბახუსევი
+  en: hangover
+  usage: Built on ბახუსი, Bacchus. You are "on" a hangover, and in slang it is პახმელია.
+  forms:
+    ნაბახუსევზე: hungover, with a hangover
 - id: nemsi
   ka: ნემსი
   en: injection; needle

@@ -562,6 +562,7 @@
   forms:
     ხმაურის: of the noise
     ხმაურისთვის: for the noise
+    ხმაურია: there is noise
 - id: khmauroben
   ka: ხმაურობენ
   en: they're making noise

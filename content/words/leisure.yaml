@@ -323,6 +323,7 @@
     ეწევიან: they smoke
     მოსწევთ: you'll smoke; (after ნუ) don't smoke
     მოვწიო: that I smoke, may I smoke
+    ვეწევი: I smoke
 - id: musika
   ka: მუსიკა
   en: music
@@ -531,6 +532,10 @@
   usage: An acrobatic move, such as the spins that a paragliding pilot may offer. A conjuring trick is ფოკუსი.
   forms:
     ტრიუკების: of stunts; stunts (before "without")
+- id: turistuli
+  ka: ტურისტული
+  en: tourist (adjective)
+  usage: Describes an office, a route or a visa. The person is ტურისტი.
 - id: ukravs
   ka: უკრავს
   en: plays (music)

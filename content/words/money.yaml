@@ -377,6 +377,10 @@
   usage: What a bank, exchange office or payment machine adds. Look for საკომისიოს გარეშე, without commission.
   forms:
     საკომისიოს: commission (as the object)
+- id: sakredito
+  ka: საკრედიტო
+  en: credit (before a noun)
+  usage: Built on კრედიტი, a loan. At a till, ბარათი alone covers both credit and debit cards.
 - id: salaro
   ka: სალარო
   en: till, ticket office
@@ -473,6 +477,7 @@
   forms:
     ფულის: of money
     ფულს: money (as the object)
+    ფულით: with money
 - id: punti
   ka: ფუნტი
   en: pound (sterling)

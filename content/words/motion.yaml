@@ -86,6 +86,7 @@
     გავიარე: I went through
     გავივლი: I'll walk around; I'll pass
     გაივლით: you'll pass through (polite)
+    გავლა: going through, to go through
 - id: gaiktsa
   ka: გაიქცა
   en: he or she ran away
@@ -382,6 +383,7 @@
     შემოდი: come in (familiar)
     შემოსვლამდე: before coming in
     შემოვა: he or she will come in
+    შემოვიდე: (that) I come in
 - id: shemovuarot
   ka: შემოვუაროთ
   en: let's go round it

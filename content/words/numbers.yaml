@@ -378,6 +378,10 @@
   usage: Takes a singular noun. ორივე გზა, "both ways", is how to ask for a fare there and back.
   forms:
     ორივეს: both (as the object); for both
+- id: orkatsiani
+  ka: ორკაციანი
+  en: for two people
+  usage: From ორი (two) and კაცი (man, person). With ოთახი it is a room for two, whatever the beds.
 - id: ormagi
   ka: ორმაგი
   en: double, dual

@@ -166,6 +166,7 @@
   forms:
     ლამაზ: beautiful (before a noun in -ს, -ში, -ზე or -თან)
     ლამაზად: beautifully
+    ლამაზია: it's beautiful
 - id: lurji
   ka: ლურჯი
   en: blue, dark blue

@@ -89,6 +89,7 @@
     დამეხმარებით: will you help me (polite)
     დაგეხმარო: shall I help you (familiar)
     დაგეხმაროთ: shall I help you (polite)
+    დამეხმაროთ: (that) you help me (polite)
 - id: damejakha
   ka: დამეჯახა
   en: it crashed into me

@@ -386,6 +386,10 @@
   usage: "Countable, unlike the English word: ერთი რჩევა is one piece of advice."
   forms:
     რჩევისთვის: for the advice
+- id: sainpormatsio
+  ka: საინფორმაციო
+  en: information (before a noun)
+  usage: ინფორმაცია wrapped in სა- and -ო, "meant for". On television it is also the news programme.
 - id: sakitkhi
   ka: საკითხი
   en: matter, issue

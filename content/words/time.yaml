@@ -228,6 +228,12 @@
   usage: The period for which something is valid, from food to a contract. A deadline is ბოლო ვადა.
   forms:
     ვადით: for a term of
+- id: viziti
+  ka: ვიზიტი
+  en: visit, appointment
+  usage: A visit to a doctor or an office. Visiting friends is სტუმრობა.
+  forms:
+    ვიზიტზე: for an appointment
 - id: vichkarebt
   ka: ვიჩქარებთ
   en: we'll hurry, rush

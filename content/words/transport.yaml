@@ -5,6 +5,7 @@
   forms:
     აეროპორტთან: near the airport
     აეროპორტში: to, at the airport
+    აეროპორტამდე: as far as the airport
 - id: avzi
   ka: ავზი
   en: tank
@@ -667,6 +668,10 @@
     ჩემოდანია: it's a suitcase
     ჩემოდანს: suitcase (as the object)
     ჩემოდნის: of the suitcase
+- id: tsalmkhrivi
+  ka: ცალმხრივი
+  en: one-way
+  usage: From ცალი (one of a pair) and მხარე (side). Used of tickets and of streets; a return is ორმხრივი.
 - id: dzrava
   ka: ძრავა
   en: engine

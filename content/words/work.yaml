@@ -237,6 +237,7 @@
   usage: Alone it is the work to be done. Before a noun it means working, as in სამუშაო დღე (working day).
   forms:
     სამუშაოებია: there are works going on
+    სამუშაოდ: to work, for work
 - id: sakme
   ka: საქმე
   en: work, business; matter, case

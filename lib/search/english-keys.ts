@@ -22,6 +22,12 @@ export function getEnglishKey(token: string): string {
   return key.includes("'") ? key.replace(/'(?:s|m|d|ll|re|ve)$|'/g, "") : key;
 }
 
+/** Like `getEnglishKey`, but also drops the clitic of "im" and "ive", which users type without the apostrophe. */
+export function getQueryKey(token: string): string {
+  const key = getEnglishKey(token);
+  return key === "im" || key === "ive" ? "i" : key;
+}
+
 /** Returns one key for all inflections and spellings of `englishKey`, with or without double consonants. */
 export function getStemKey(englishKey: string): string {
   const spelling = AMERICAN_SPELLINGS.reduce((key, [british, american]) => key.replace(british, american), englishKey);

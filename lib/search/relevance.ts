@@ -1,6 +1,6 @@
 import type { Phrase, Situation, Word } from "../pack/schema";
 import { type Hit, scoreDocuments, type WeightedTerm } from "./document-scores";
-import { getEnglishKey, isStopWord } from "./english-keys";
+import { getEnglishKey, getQueryKey, isStopWord } from "./english-keys";
 import { getBestQuality, type QueryTerm } from "./query-terms";
 import { keepBestScore, type ScoreMap } from "./score-map";
 import type { SearchIndex } from "./search-index";
@@ -66,7 +66,7 @@ function getRelevance(hit: Hit, queryKeys: string[]): number {
 /** Scores each situation, phrase and word by its most relevant document. */
 export function scoreItems(index: SearchIndex, terms: QueryTerm[]): ItemScores {
   const scores: ItemScores = { situations: new Map(), phrases: new Map(), words: new Map() };
-  const queryKeys = terms.map((term) => getEnglishKey(term.token));
+  const queryKeys = terms.map((term) => getQueryKey(term.token));
   for (const hit of scoreDocuments(index.documents, weighTerms(index, terms))) {
     if (hit.matchedTermCount < terms.length && hit.score < MIN_HIT_SCORE) {
       continue;

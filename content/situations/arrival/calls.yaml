@@ -19,6 +19,13 @@ phrases:
     en: Text me.
     ka: მომწერე.
     register: familiar
+  - id: calls-26
+    en: Call me, please.
+    ka: დამირეკეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
+  - id: calls-27
+    en: What's your phone number?
+    ka: თქვენი ტელეფონის ნომერი რა არის?
   - id: calls-05
     en: Who is calling, please?
     ka: რომელი ბრძანდებით?

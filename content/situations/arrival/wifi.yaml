@@ -45,6 +45,9 @@ phrases:
   - id: wifi-11
     en: The password is wrong.
     ka: პაროლი არასწორია.
+  - id: wifi-31
+    en: The Wi-Fi isn't working.
+    ka: ვაიფაი არ მუშაობს.
   - id: wifi-12
     en: I can't connect to the network.
     ka: ქსელს ვერ ვუკავშირდები.
@@ -88,7 +91,7 @@ phrases:
     en: I'll leave it for half an hour.
     ka: ნახევარი საათით დავტოვებ.
   - id: wifi-24
-    en: May I make a call from your phone?
+    en: Can I use your phone for a call?
     ka: შეიძლება თქვენი ტელეფონით დავრეკო?
   - id: wifi-25
     en: I'll give it straight back.

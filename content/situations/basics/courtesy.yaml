@@ -50,10 +50,16 @@ phrases:
     en: May I?
     ka: შეიძლება?
     note: Point to a chair, a door or anything on a shelf and this one word asks permission.
+  - id: courtesy-26
+    en: Just a moment.
+    ka: ერთი წუთით.
   - id: courtesy-14
     en: Here you are.
     ka: ინებეთ.
     speaker: them
+  - id: courtesy-27
+    en: Can I come in?
+    ka: შეიძლება შემოვიდე?
   - id: courtesy-15
     en: After you.
     ka: ჯერ თქვენ მიბრძანდით.
@@ -80,6 +86,9 @@ phrases:
   - id: courtesy-21
     en: I didn't mean to.
     ka: შემთხვევით მომივიდა.
+  - id: courtesy-28
+    en: Sorry, I forgot.
+    ka: ბოდიში, დამავიწყდა.
   - id: courtesy-22
     en: Never mind.
     ka: არა უშავს.
@@ -95,3 +104,7 @@ phrases:
   - id: courtesy-25
     en: With pleasure.
     ka: სიამოვნებით.
+  - id: courtesy-29
+    en: Bless you!
+    ka: იცოცხლეთ!
+    note: Said after a sneeze; literally "live". To a friend or a child, say იცოცხლე.

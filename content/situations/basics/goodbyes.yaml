@@ -49,7 +49,7 @@ phrases:
     register: polite
     note: A formal goodbye from staff and older people. Answer with ნახვამდის.
   - id: goodbyes-13
-    en: Bye for now.
+    en: See you later.
     ka: დროებით.
     note: Literally "temporarily", for someone you expect to see again soon.
   - id: goodbyes-14

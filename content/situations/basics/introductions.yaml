@@ -81,6 +81,13 @@ phrases:
   - id: introductions-20
     en: I'm on a business trip.
     ka: მივლინებაში ვარ.
+  - id: introductions-31
+    en: I'm here for work.
+    ka: სამუშაოდ ჩამოვედი.
+    note: Says that you have come to work here. For a business trip, say მივლინებაში ვარ.
+  - id: introductions-32
+    en: I live here.
+    ka: აქ ვცხოვრობ.
   - id: introductions-21
     en: I live in Tbilisi.
     ka: თბილისში ვცხოვრობ.
@@ -92,7 +99,7 @@ phrases:
     ka: ერთმანეთს იცნობთ?
     speaker: them
   - id: introductions-24
-    en: Meet my friend.
+    en: This is my friend.
     ka: გაიცანით, ჩემი მეგობარი.
   - id: introductions-25
     en: This is my wife.

@@ -21,6 +21,10 @@ phrases:
   - id: needs-03
     en: I don't want it.
     ka: არ მინდა.
+  - id: needs-39
+    en: Can you help me?
+    ka: შეგიძლიათ დამეხმაროთ?
+    note: For everyday favours. In danger, shout მიშველეთ.
   - id: needs-04
     en: What would you like?
     ka: რა გნებავთ?
@@ -102,6 +106,9 @@ phrases:
     en: We don't have any.
     ka: არ გვაქვს.
     speaker: them
+  - id: needs-40
+    en: Where can I buy this?
+    ka: ეს სად შეიძლება ვიყიდო?
   - id: needs-24
     en: I already have one.
     ka: უკვე მაქვს.
@@ -112,6 +119,19 @@ phrases:
   - id: needs-26
     en: Can I have a look?
     ka: შეიძლება ვნახო?
+  - id: needs-41
+    en: I like it.
+    ka: მომწონს.
+  - id: needs-42
+    en: I don't like it.
+    ka: არ მომწონს.
+  - id: needs-43
+    en: It doesn't work.
+    ka: არ მუშაობს.
+  - id: needs-44
+    en: It's broken.
+    ka: გაფუჭებულია.
+    note: For a machine or a lock. Something snapped or smashed is გატეხილია.
   - id: needs-27
     en: Can I sit down?
     ka: შეიძლება დავჯდე?
@@ -149,6 +169,10 @@ phrases:
   - id: needs-37
     en: I'm in a hurry.
     ka: მეჩქარება.
+  - id: needs-45
+    en: One more, please.
+    ka: კიდევ ერთი, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: needs-38
     en: That's enough.
     ka: საკმარისია.

@@ -25,6 +25,9 @@ phrases:
     en: Later.
     ka: მერე.
     speaker: them
+  - id: questions-27
+    en: How long does it take?
+    ka: რამდენი ხანი სჭირდება?
   - id: questions-07
     en: Where?
     ka: სად?
@@ -93,3 +96,6 @@ phrases:
   - id: questions-26
     en: What kind?
     ka: როგორი?
+  - id: questions-28
+    en: Is it safe?
+    ka: უსაფრთხოა?

@@ -69,6 +69,9 @@ phrases:
   - id: queues-19
     en: How late are you open?
     ka: რომელ საათამდე მუშაობთ?
+  - id: queues-25
+    en: What time do you close?
+    ka: რომელ საათზე იკეტებით?
   - id: queues-20
     en: We're open from ten to six.
     ka: ათიდან ექვსამდე ვმუშაობთ.
@@ -76,6 +79,9 @@ phrases:
   - id: queues-21
     en: Are you open at the weekend?
     ka: შაბათ-კვირას მუშაობთ?
+  - id: queues-26
+    en: I'd like to make an appointment.
+    ka: ვიზიტზე ჩაწერა მინდა.
   - id: queues-22
     en: We're on a break.
     ka: შესვენება გვაქვს.

@@ -7,9 +7,9 @@ patterns:
     ka: ___ ლაპარაკობთ?
 phrases:
   - id: understanding-01
-    en: I didn't understand.
+    en: I don't understand.
     ka: ვერ გავიგე.
-    note: Georgians use this past form where English says "I don't understand".
+    note: Literally "I couldn't understand". Georgians use this past form for something just said.
   - id: understanding-02
     en: Do you speak English?
     ka: ინგლისურად ლაპარაკობთ?
@@ -22,7 +22,7 @@ phrases:
     ka: ბატონო?
     note: With a rising tone, it is said to women as well as men.
   - id: understanding-05
-    en: Say that again, please.
+    en: Could you repeat that, please?
     ka: გაიმეორეთ, თუ შეიძლება.
     senses: { თუ: tu-if }
   - id: understanding-06
@@ -32,6 +32,9 @@ phrases:
   - id: understanding-07
     en: I don't speak Georgian.
     ka: ქართული არ ვიცი.
+  - id: understanding-30
+    en: I speak a little Georgian.
+    ka: ცოტა ქართული ვიცი.
   - id: understanding-08
     en: I understand a little.
     ka: ცოტა მესმის.
@@ -109,5 +112,5 @@ phrases:
     en: Now I understand.
     ka: ახლა გავიგე.
   - id: understanding-29
-    en: I see.
+    en: I understand.
     ka: გასაგებია.

@@ -44,6 +44,9 @@ phrases:
   - id: yes-no-12
     en: I agree.
     ka: თანახმა ვარ.
+  - id: yes-no-29
+    en: Me too.
+    ka: მეც.
   - id: yes-no-13
     en: Maybe.
     ka: შესაძლოა.

@@ -19,9 +19,12 @@ phrases:
     en: Excuse me, are you from round here?
     ka: უკაცრავად, აქაური ხართ?
   - id: ask-way-05
-    en: I've lost my way.
+    en: I'm lost.
     ka: გზა ამებნა.
     note: Literally "the road got muddled for me". It asks for directions without sounding like an emergency.
+  - id: ask-way-31
+    en: Where am I?
+    ka: სად ვარ?
   - id: ask-way-06
     en: What are you looking for?
     ka: რას ეძებთ?
@@ -33,8 +36,14 @@ phrases:
   - id: ask-way-08
     en: Which way is the Old Town?
     ka: ძველი ქალაქი საით არის?
+  - id: ask-way-32
+    en: Where is the tourist information centre?
+    ka: ტურისტული საინფორმაციო ცენტრი სად არის?
+  - id: ask-way-33
+    en: What's the address?
+    ka: რა მისამართია?
   - id: ask-way-09
-    en: Can I get there on foot?
+    en: Can I walk there?
     ka: ფეხით მისვლა შეიძლება?
   - id: ask-way-10
     en: How many minutes away is it?
@@ -65,6 +74,9 @@ phrases:
   - id: ask-way-18
     en: Which side is the entrance on?
     ka: შესასვლელი რომელი მხრიდან არის?
+  - id: ask-way-34
+    en: Where is the exit?
+    ka: გასასვლელი სად არის?
   - id: ask-way-19
     en: The map says it's here.
     ka: რუკა აქ მიჩვენებს.

@@ -119,3 +119,7 @@ phrases:
     en: Does this bus go to Rustaveli Avenue?
     ka: ეს ავტობუსი რუსთაველზე მიდის?
     pattern: city-bus-does-it-go-to
+  - id: city-bus-31
+    en: Does this bus go to the centre?
+    ka: ეს ავტობუსი ცენტრში მიდის?
+    pattern: city-bus-does-it-go-to

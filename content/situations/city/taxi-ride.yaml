@@ -3,7 +3,7 @@ advice: Driving can be fast, and it is fine to ask the driver to slow down. Rear
 search: [cab, slow, speed, seatbelt, smoking, window, stop, wait, drop off, air conditioning, carsick]
 phrases:
   - id: taxi-ride-01
-    en: Drop me here, please.
+    en: Stop here, please.
     ka: აქ გამიჩერეთ, თუ შეიძლება.
     senses: { თუ: tu-if }
     note: Literally "stop for me here". For a group, say გაგვიჩერეთ.
@@ -73,6 +73,9 @@ phrases:
     en: I can't wait for you long.
     ka: დიდხანს ვერ დაგელოდებით.
     speaker: them
+  - id: taxi-ride-26
+    en: Are we nearly there yet?
+    ka: მალე მივალთ?
   - id: taxi-ride-20
     en: Where shall I drop you?
     ka: სად გაგიჩეროთ?

@@ -66,12 +66,19 @@ phrases:
     ka: ღია თუ მუქი?
     senses: { თუ: tu-or }
     speaker: them
+  - id: bar-26
+    en: A glass of white wine, please.
+    ka: ერთი ჭიქა თეთრი ღვინო, თუ შეიძლება.
+    senses: { თეთრი: tetri-white, თუ: tu-if }
   - id: bar-18
     en: One gin and tonic.
     ka: ერთი ჯინი ტონიკით.
   - id: bar-19
     en: Two shots of chacha.
     ka: ორი ჭიქა ჭაჭა.
+  - id: bar-27
+    en: I don't drink alcohol.
+    ka: ალკოჰოლს არ ვსვამ.
   - id: bar-20
     en: I'd like something non-alcoholic.
     ka: რამე უალკოჰოლო მინდა.
@@ -79,6 +86,9 @@ phrases:
     en: Shall I pay now or at the end?
     ka: ახლა გადავიხადო თუ ბოლოს?
     senses: { თუ: tu-or }
+  - id: bar-28
+    en: Can I buy you a drink?
+    ka: შეიძლება სასმელზე დაგპატიჟოთ?
   - id: bar-22
     en: Will you have another?
     ka: კიდევ ერთს დალევ?

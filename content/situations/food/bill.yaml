@@ -69,7 +69,7 @@ phrases:
     en: We'll pay together.
     ka: ერთად გადავიხდით.
   - id: bill-19
-    en: Let's split it equally.
+    en: Let's split the bill equally.
     ka: თანაბრად გავიყოთ.
   - id: bill-20
     en: I'll pay my share.

@@ -62,6 +62,10 @@ phrases:
     ka: ერთი ჭიქა გვაკლია.
     pattern: meal-problems-one-short
     note: ჭიქა is used for both a glass and a cup.
+  - id: meal-problems-30
+    en: Could I have a fork, please?
+    ka: ჩანგალი მომიტანეთ, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: meal-problems-16
     en: We've run out of napkins.
     ka: ხელსახოცები გაგვითავდა.

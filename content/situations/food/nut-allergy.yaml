@@ -18,6 +18,11 @@ phrases:
     en: I can't have walnuts in any form.
     ka: ჩემთვის კაკალი არანაირი სახით არ შეიძლება.
     note: კაკალი is the whole walnut or the tree. Listen for both კაკალი and ნიგოზი.
+  - id: nut-allergy-28
+    en: "I'm allergic to nuts: walnuts, hazelnuts and almonds."
+    ka: ნიგოზზე, თხილზე და ნუშზე ალერგია მაქვს.
+    senses: { და: da-and }
+    note: No everyday word covers all nuts, so each is named. Peanuts, pistachios and cashews must be named separately.
   - id: nut-allergy-05
     en: I'm allergic to hazelnuts.
     ka: თხილზე ალერგია მაქვს.

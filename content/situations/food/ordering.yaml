@@ -29,7 +29,7 @@ phrases:
     en: We haven't chosen yet.
     ka: ჯერ არ აგვირჩევია.
   - id: ordering-07
-    en: Can we order?
+    en: We're ready. Can we order?
     ka: შეიძლება შევუკვეთოთ?
   - id: ordering-08
     en: What will you have?
@@ -86,6 +86,10 @@ phrases:
     en: What would you like to drink?
     ka: სასმელს რას ინებებთ?
     speaker: them
+  - id: ordering-30
+    en: A glass of red wine, please.
+    ka: ერთი ჭიქა წითელი ღვინო, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: ordering-21
     en: A litre of house wine.
     ka: ერთი ლიტრი ჩამოსასხმელი ღვინო.
@@ -108,7 +112,7 @@ phrases:
     en: I'll eat here.
     ka: აქ შევჭამ.
   - id: ordering-27
-    en: I'd like it to take away.
+    en: To go, please. (take-away)
     ka: წასაღებად მინდა.
   - id: ordering-28
     en: We'd like to add one more dish.

@@ -52,6 +52,10 @@ phrases:
   - id: other-allergies-12
     en: Are there prawns or mussels in this?
     ka: ამაში კრევეტი ან მიდია არის?
+  - id: other-allergies-31
+    en: I can't eat gluten.
+    ka: ჩემთვის გლუტენი არ შეიძლება.
+    note: Literally "gluten is not allowed for me". Not everyone knows the word, so ask about wheat flour too.
   - id: other-allergies-13
     en: I have coeliac disease.
     ka: ცელიაკია მაქვს.

@@ -66,6 +66,9 @@ phrases:
     en: Do you like spicy food?
     ka: ცხარე გიყვართ?
     speaker: them
+  - id: preferences-30
+    en: Is it spicy?
+    ka: ცხარეა?
   - id: preferences-18
     en: Don't make it spicy, please.
     ka: ცხარე არ იყოს, თუ შეიძლება.

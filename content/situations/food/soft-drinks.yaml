@@ -31,6 +31,10 @@ phrases:
     ka: გაზიანი თუ უგაზო?
     senses: { თუ: tu-or }
     speaker: them
+  - id: soft-drinks-30
+    en: Sparkling water, please.
+    ka: გაზიანი წყალი, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: soft-drinks-07
     en: What mineral water do you have?
     ka: რა მინერალური წყალი გაქვთ?

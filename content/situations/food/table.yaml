@@ -12,6 +12,9 @@ phrases:
   - id: table-03
     en: I'd like to book a table.
     ka: მაგიდის დაჯავშნა მინდა.
+  - id: table-26
+    en: Where is there a good restaurant?
+    ka: კარგი რესტორანი სად არის?
   - id: table-04
     en: For what time?
     ka: რომელი საათისთვის?
@@ -23,6 +26,10 @@ phrases:
     en: How many of you will there be?
     ka: რამდენი იქნებით?
     speaker: them
+  - id: table-27
+    en: A table for two, please.
+    ka: ორკაციანი მაგიდა, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: table-07
     en: A table for four, please.
     ka: ოთხკაციანი მაგიდა, თუ შეიძლება.
@@ -64,6 +71,12 @@ phrases:
   - id: table-17
     en: Do people smoke here?
     ka: აქ ეწევიან?
+  - id: table-28
+    en: Can I smoke here?
+    ka: აქ მოწევა შეიძლება?
+  - id: table-29
+    en: I don't smoke.
+    ka: არ ვეწევი.
   - id: table-18
     en: Seat us away from the smoke, please.
     ka: კვამლისგან მოშორებით დაგვსვით, თუ შეიძლება.
@@ -87,6 +100,9 @@ phrases:
   - id: table-24
     en: When will a table be free?
     ka: მაგიდა როდის გათავისუფლდება?
+  - id: table-30
+    en: Can I sit here?
+    ka: შეიძლება აქ დავჯდე?
   - id: table-25
     en: Sit wherever you like.
     ka: სადაც გნებავთ, იქ დაბრძანდით.

@@ -20,6 +20,9 @@ phrases:
     ka: როგორ მოგწონს საქართველო?
     speaker: them
     register: familiar
+  - id: about-georgia-30
+    en: I love Georgia.
+    ka: საქართველო მიყვარს.
   - id: about-georgia-05
     en: How long have you been here?
     ka: რამდენი ხანია, აქ ხარ?
@@ -110,6 +113,9 @@ phrases:
   - id: about-georgia-27
     en: The scenery is amazing.
     ka: საოცარი ბუნებაა.
+  - id: about-georgia-31
+    en: It's very beautiful.
+    ka: ძალიან ლამაზია.
   - id: about-georgia-28
     en: I feel at home here.
     ka: აქ თავს შინაურულად ვგრძნობ.

@@ -59,6 +59,9 @@ phrases:
   - id: plans-13
     en: That's a good idea.
     ka: კარგი აზრია.
+  - id: plans-29
+    en: Let's go.
+    ka: წავიდეთ.
   - id: plans-14
     en: What time suits you?
     ka: რომელ საათზე გაწყობს?

@@ -3,7 +3,7 @@ advice: Get clear of the traffic and call 112, then ring the hire company or you
 search: [car crash, collision, wreck, traffic, insurance, witness, injured, hit and run, patrol, emergency]
 phrases:
   - id: crash-01
-    en: There's been a crash.
+    en: There's been a car accident.
     ka: ავარია მოხდა.
   - id: crash-02
     en: Is anyone hurt?

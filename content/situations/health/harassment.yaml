@@ -34,7 +34,7 @@ phrases:
     ka: ხელი გამიშვი!
     register: familiar
   - id: harassment-10
-    en: Get away from me!
+    en: Go away!
     ka: მომშორდი!
     register: familiar
   - id: harassment-11

@@ -18,6 +18,9 @@ phrases:
     en: Call 112!
     ka: ას თორმეტში დარეკეთ!
     note: The number is said as "a hundred and twelve", not digit by digit.
+  - id: help-27
+    en: It's an emergency!
+    ka: გადაუდებელი შემთხვევაა!
   - id: help-05
     en: There's a fire!
     ka: ხანძარია!
@@ -27,6 +30,9 @@ phrases:
   - id: help-07
     en: There's a smell of gas.
     ka: გაზის სუნია.
+  - id: help-28
+    en: Be careful!
+    ka: ფრთხილად!
   - id: help-08
     en: Everyone get outside!
     ka: ყველანი გარეთ გადით!
@@ -56,6 +62,10 @@ phrases:
   - id: help-16
     en: I don't know the address.
     ka: მისამართი არ ვიცი.
+  - id: help-29
+    en: I'm lost.
+    ka: დავიკარგე.
+    note: For when you have no idea where you are. To ask a passer-by for directions, გზა ამებნა is calmer.
   - id: help-17
     en: I'm in Tbilisi, on Rustaveli Avenue.
     ka: თბილისში ვარ, რუსთაველის გამზირზე.

@@ -12,6 +12,9 @@ phrases:
   - id: hospital-03
     en: I have travel insurance.
     ka: სამოგზაურო დაზღვევა მაქვს.
+  - id: hospital-27
+    en: Where is the nearest hospital?
+    ka: უახლოესი საავადმყოფო სად არის?
   - id: hospital-04
     en: We need to admit you.
     ka: საავადმყოფოში უნდა დაგაწვინოთ.

@@ -17,6 +17,9 @@ phrases:
   - id: injuries-03
     en: I need a rabies vaccination.
     ka: ცოფის აცრა მჭირდება.
+  - id: injuries-30
+    en: I'm bleeding.
+    ka: სისხლი მომდის.
   - id: injuries-04
     en: I've cut my finger.
     ka: თითი გავიჭერი.

@@ -6,9 +6,9 @@ patterns:
     en: Do you have ___?
     ka: "___ გაქვთ?"
 phrases:
-  - id: pharmacy-01
-    en: Where is there an all-night pharmacy?
-    ka: სადღეღამისო აფთიაქი სად არის?
+  - id: pharmacy-31
+    en: Where is the nearest pharmacy?
+    ka: უახლოესი აფთიაქი სად არის?
   - id: pharmacy-02
     en: I'd like a painkiller.
     ka: ტკივილგამაყუჩებელი მინდა.
@@ -16,6 +16,9 @@ phrases:
   - id: pharmacy-03
     en: How should I take this medicine?
     ka: ეს წამალი როგორ მივიღო?
+  - id: pharmacy-01
+    en: Where is there an all-night pharmacy?
+    ka: სადღეღამისო აფთიაქი სად არის?
   - id: pharmacy-04
     en: Do you have paracetamol?
     ka: პარაცეტამოლი გაქვთ?

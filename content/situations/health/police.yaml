@@ -16,6 +16,9 @@ phrases:
   - id: police-03
     en: My child is missing!
     ka: ბავშვი დამეკარგა!
+  - id: police-33
+    en: I can't find my child.
+    ka: ჩემს შვილს ვერ ვპოულობ.
   - id: police-04
     en: Stop, thief!
     ka: ქურდი დაიჭირეთ!
@@ -53,6 +56,12 @@ phrases:
     en: My bicycle has been stolen.
     ka: ველოსიპედი მომპარეს.
     pattern: police-stolen
+  - id: police-34
+    en: I've lost my wallet.
+    ka: საფულე დავკარგე.
+  - id: police-35
+    en: I've lost my phone.
+    ka: ტელეფონი დავკარგე.
   - id: police-14
     en: I was attacked.
     ka: თავს დამესხნენ.

@@ -82,6 +82,9 @@ phrases:
   - id: symptoms-21
     en: I have a cough.
     ka: მახველებს.
+  - id: symptoms-34
+    en: I have a cold.
+    ka: გაციებული ვარ.
   - id: symptoms-22
     en: I have a runny nose.
     ka: სურდო მაქვს.
@@ -93,7 +96,7 @@ phrases:
     ka: გული მერევა.
     note: Literally "my heart is stirred up", but it is about the stomach. It can also mean that you are vomiting.
   - id: symptoms-25
-    en: I've been vomiting.
+    en: I've been vomiting (throwing up).
     ka: ღებინება მაქვს.
   - id: symptoms-26
     en: I have diarrhoea.
@@ -121,3 +124,6 @@ phrases:
   - id: symptoms-33
     en: I feel very weak.
     ka: ძალიან სუსტად ვარ.
+  - id: symptoms-35
+    en: I have a hangover.
+    ka: ნაბახუსევზე ვარ.

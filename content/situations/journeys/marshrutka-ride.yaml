@@ -14,8 +14,9 @@ phrases:
     ka: ჩანთა უკან მაქვს.
     note: Say it before you step out, so that the driver doesn't pull away.
   - id: marshrutka-ride-04
-    en: Is anyone sitting here?
+    en: Is this seat taken?
     ka: აქ ვინმე ზის?
+    note: Literally "is anyone sitting here?"
   - id: marshrutka-ride-05
     en: Move up a little.
     ka: ცოტა მიიწიეთ.

@@ -13,9 +13,12 @@ phrases:
     en: Are there tickets for tomorrow?
     ka: ხვალისთვის ბილეთები არის?
   - id: train-tickets-04
-    en: Where is the railway station?
+    en: Where is the train station?
     ka: რკინიგზის სადგური სად არის?
     note: In conversation the station is often called ვაგზალი.
+  - id: train-tickets-26
+    en: Where can I buy a ticket?
+    ka: ბილეთი სად ვიყიდო?
   - id: train-tickets-05
     en: Which window sells tickets?
     ka: ბილეთები რომელ სალაროში იყიდება?
@@ -32,6 +35,9 @@ phrases:
   - id: train-tickets-09
     en: Does it go direct?
     ka: პირდაპირ მიდის?
+  - id: train-tickets-27
+    en: When does the train leave?
+    ka: მატარებელი როდის გადის?
   - id: train-tickets-10
     en: What time does it get to Batumi?
     ka: ბათუმში რომელ საათზე ჩადის?
@@ -59,6 +65,12 @@ phrases:
     en: One way?
     ka: ერთი მიმართულებით?
     speaker: them
+  - id: train-tickets-28
+    en: I'd like a one-way ticket.
+    ka: ცალმხრივი ბილეთი მინდა.
+  - id: train-tickets-29
+    en: I'd like a return (round-trip) ticket.
+    ka: ორმხრივი ბილეთი მინდა.
   - id: train-tickets-17
     en: I'd like a ticket back as well.
     ka: უკან დასაბრუნებელი ბილეთიც მინდა.

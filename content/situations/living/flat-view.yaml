@@ -16,6 +16,9 @@ phrases:
   - id: flat-view-03
     en: Is the flat still available?
     ka: ბინა ისევ თავისუფალია?
+  - id: flat-view-30
+    en: I'm looking for a flat.
+    ka: ბინას ვეძებ.
   - id: flat-view-04
     en: To let
     ka: ქირავდება

@@ -60,6 +60,9 @@ phrases:
   - id: parcels-17
     en: The box is damaged.
     ka: ყუთი დაზიანებულია.
+  - id: parcels-26
+    en: I'd like to send a parcel.
+    ka: ამანათის გაგზავნა მინდა.
   - id: parcels-18
     en: Which country are you sending it to?
     ka: რომელ ქვეყანაში აგზავნით?

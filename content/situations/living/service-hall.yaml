@@ -77,6 +77,9 @@ phrases:
     ka: მონაცემები გადაამოწმეთ და ხელი მოაწერეთ.
     senses: { და: da-and }
     speaker: them
+  - id: service-hall-31
+    en: Where do I sign?
+    ka: ხელი სად მოვაწერო?
   - id: service-hall-21
     en: How much is the express service?
     ka: დაჩქარებული მომსახურება რა ღირს?

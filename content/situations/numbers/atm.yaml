@@ -9,7 +9,7 @@ phrases:
     en: I'd like to take out some money.
     ka: ფულის გამოტანა მინდა.
   - id: atm-03
-    en: The machine has swallowed my card.
+    en: The cash machine has swallowed my card.
     ka: ბანკომატმა ბარათი ჩამიყლაპა.
   - id: atm-04
     en: It's by the bank entrance.

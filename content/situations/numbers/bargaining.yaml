@@ -7,12 +7,12 @@ patterns:
     ka: ___ ლარად მომცემთ?
 phrases:
   - id: bargaining-01
-    en: It's too dear.
+    en: It's too expensive.
     ka: ძალიან ძვირია.
   - id: bargaining-02
-    en: Could you come down a little?
+    en: Could you give me a discount?
     ka: ცოტას ვერ დამიკლებთ?
-    note: Asking with ვერ, "can't", makes the request softer.
+    note: Literally "can't you take a little off for me?" Asking with ვერ makes the request softer.
   - id: bargaining-03
     en: What's your last price?
     ka: ბოლო ფასი რა არის?

@@ -6,7 +6,7 @@ phrases:
     en: I'd like to change some money.
     ka: ფულის გადაცვლა მინდა.
   - id: exchange-02
-    en: What's the rate?
+    en: What's the exchange rate?
     ka: რა კურსია?
   - id: exchange-03
     en: How many lari will I get?

@@ -25,6 +25,9 @@ phrases:
     senses: { თუ: tu-or }
     speaker: them
     note: You may also hear ქეშით, from the English "cash".
+  - id: paying-26
+    en: Do you take credit cards?
+    ka: საკრედიტო ბარათებს იღებთ?
   - id: paying-07
     en: Can I pay with my phone?
     ka: შეიძლება ტელეფონით გადავიხადო?
@@ -43,6 +46,10 @@ phrases:
     en: The card machine isn't working.
     ka: ტერმინალი არ მუშაობს.
     speaker: them
+  - id: paying-27
+    en: Cash only.
+    ka: მხოლოდ ნაღდი ფულით.
+    speaker: them
   - id: paying-12
     en: I don't have any cash.
     ka: ნაღდი ფული არ მაქვს.
@@ -58,6 +65,9 @@ phrases:
   - id: paying-16
     en: I've been charged twice.
     ka: თანხა ორჯერ ჩამომეჭრა.
+  - id: paying-28
+    en: Do you have change?
+    ka: ხურდა გაქვთ?
   - id: paying-17
     en: Do you have anything smaller?
     ka: ხურდა ხომ არ გაქვთ?

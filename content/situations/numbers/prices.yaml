@@ -75,6 +75,9 @@ phrases:
     en: How much is it per person?
     ka: ერთ კაცზე რამდენია?
     note: კაცი means "man", but counts people of either sex.
+  - id: prices-31
+    en: How much is it to the airport?
+    ka: აეროპორტამდე რა ღირს?
   - id: prices-18
     en: Are they both the same price?
     ka: ორივე ერთი ფასია?

@@ -7,7 +7,7 @@ patterns:
     ka: "___ ნახვა მინდა."
 phrases:
   - id: museums-01
-    en: How much is admission?
+    en: How much is the entrance fee?
     ka: შესვლა რა ღირს?
   - id: museums-02
     en: Do you have an English-speaking guide?
@@ -16,6 +16,10 @@ phrases:
   - id: museums-03
     en: What time does the museum close?
     ka: მუზეუმი რომელ საათზე იკეტება?
+  - id: museums-31
+    en: One ticket, please.
+    ka: ერთი ბილეთი, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: museums-04
     en: Two adults and one child.
     ka: ორი დიდი და ერთი ბავშვი.

@@ -77,6 +77,9 @@ phrases:
     en: Does it need a permit to go abroad?
     ka: საზღვარგარეთ გატანას ნებართვა სჭირდება?
     note: Don't rely on the seller's word alone for anything old or valuable.
+  - id: souvenirs-25
+    en: I'll take it.
+    ka: ამას ავიღებ.
   - id: souvenirs-22
     en: Shall I gift-wrap it for you?
     ka: სასაჩუქრედ შეგიფუთოთ?

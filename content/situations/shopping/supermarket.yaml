@@ -7,7 +7,7 @@ patterns:
     ka: ___ სად გაქვთ?
 phrases:
   - id: supermarket-01
-    en: One bag, please.
+    en: I need a bag, please.
     ka: ერთი პარკი, თუ შეიძლება.
     senses: { პარკი: parki-bag, თუ: tu-if }
     note: A carrier bag is პარკი; ჩანთა is a handbag or rucksack.
@@ -102,6 +102,10 @@ phrases:
     en: Please go to the next till.
     ka: გვერდითა სალაროსთან მიბრძანდით.
     speaker: them
+  - id: supermarket-33
+    en: A pack of cigarettes, please.
+    ka: ერთი კოლოფი სიგარეტი, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: supermarket-27
     en: Would you like a bag?
     ka: პარკი გნებავთ?
@@ -112,6 +116,10 @@ phrases:
     ka: დიდი თუ პატარა?
     senses: { თუ: tu-or }
     speaker: them
+  - id: supermarket-34
+    en: I don't need a bag.
+    ka: პარკი არ მინდა.
+    senses: { პარკი: parki-bag }
   - id: supermarket-29
     en: Do you have our loyalty card?
     ka: ჩვენი ბარათი ხომ არ გაქვთ?

@@ -7,9 +7,9 @@ phrases:
     ka: მივდივარ და გადახდა მინდა.
     senses: { და: da-and }
   - id: checkout-02
-    en: When do I have to be out of the room?
+    en: What time is check-out?
     ka: ოთახი როდის უნდა გავათავისუფლო?
-    note: Checking out is "freeing the room".
+    note: Literally "when must I free the room?"
   - id: checkout-03
     en: Can I stay one more night?
     ka: შეიძლება კიდევ ერთი ღამე დავრჩე?
@@ -69,6 +69,9 @@ phrases:
     en: Leave the key in the door.
     ka: გასაღები კარში დატოვეთ.
     speaker: them
+  - id: checkout-26
+    en: Can I leave my bags here?
+    ka: შეიძლება ჩანთები აქ დავტოვო?
   - id: checkout-20
     en: Can I leave my luggage until the evening?
     ka: შეიძლება ბარგი საღამომდე დავტოვო?

@@ -95,7 +95,7 @@ phrases:
     ka: ტერასა რომელ სართულზეა?
     pattern: hotel-which-floor
   - id: hotel-24
-    en: Do you have a lift?
+    en: Is there a lift?
     ka: ლიფტი გაქვთ?
   - id: hotel-25
     en: Could you help me take my suitcase up?

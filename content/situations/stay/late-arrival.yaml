@@ -77,6 +77,9 @@ phrases:
   - id: late-arrival-21
     en: The code doesn't work.
     ka: კოდი არ მუშაობს.
+  - id: late-arrival-26
+    en: I'd like to check in.
+    ka: რეგისტრაციის გავლა მინდა.
   - id: late-arrival-22
     en: Is the room ready yet?
     ka: ოთახი უკვე მზად არის?

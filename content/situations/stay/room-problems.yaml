@@ -63,9 +63,15 @@ phrases:
   - id: room-problems-15
     en: I've left my key inside.
     ka: გასაღები შიგნით დამრჩა.
+  - id: room-problems-30
+    en: I've lost my key.
+    ka: გასაღები დავკარგე.
   - id: room-problems-16
     en: The window won't close.
     ka: ფანჯარა არ იხურება.
+  - id: room-problems-31
+    en: The room is very noisy.
+    ka: ოთახში დიდი ხმაურია.
   - id: room-problems-17
     en: I can't sleep because of the noise.
     ka: ხმაურის გამო ვერ ვიძინებ.

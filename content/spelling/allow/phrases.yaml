@@ -8,6 +8,7 @@
 ადაპტერს: ადაპტერ-ს, dative of the loanword ადაპტერი
 ადიდებულია: ა-დიდ-ებ-ულ-ი-ა, past participle of ადიდება with the copula
 ადრენალინი: in Wiktionary
+აეროპორტამდე: აეროპორტ-ამდე, აეროპორტი with the postposition for "as far as"
 აეროპორტთან: აეროპორტ-თან, აეროპორტი with the postposition -თან
 ავავსოთ: ა-ვ-ა-ვს-ო-თ, first-person plural optative of ავსება
 ავალაგებ: ა-ვ-ა-ლაგ-ებ, first-person future of ალაგება
@@ -443,6 +444,7 @@
 თხილზე: თხილი with -ზე, the postposition that ალერგია takes
 იბუპროფენზე: the drug name იბუპროფენი with -ზე
 იბუპროფენი: nominative of the international drug name ibuprofen
+იკეტებით: ი-კეტ-ებ-ი-თ, second-person plural of იკეტება
 ინვოისს: dative of ინვოისი, a loanword from English invoice
 ინთება: ი-ნთ-ებ-ა, third-person present passive of ანთება
 ინჟინრად: adverbial case of ინჟინერი, with the syncope of ინჟინრის in the Crúbadán counts
