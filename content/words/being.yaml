@@ -240,7 +240,7 @@
   usage: Common in set phrases such as ამ შემთხვევაში, in this case, and არავითარ შემთხვევაში, on no account.
   forms:
     შემთხვევაში: in a case
-    შემთხვევაა: it's a case
+    შემთხვევაა: it's a case, an incident
 - id: shemidzlia
   ka: შემიძლია
   en: I can

@@ -112,7 +112,7 @@
 - id: itsotskhlet
   ka: იცოცხლეთ
   en: bless you (polite)
-  usage: Literally "live". Said after a sneeze, and also as a warm reply to thanks. The familiar form is იცოცხლე.
+  usage: Literally "live". Said after a sneeze. The familiar form, იცოცხლე, is also an eager "you bet".
 - id: kai
   ka: კაი
   en: OK (informal)

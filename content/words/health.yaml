@@ -164,7 +164,7 @@
 - id: gatsiebuli
   ka: გაციებული
   en: ill with a cold
-  usage: With ვარ it is the illness, whereas feeling cold is მცივა. Of food it means gone cold.
+  usage: With ვარ it is the illness, whereas feeling cold is მცივა. "I've caught a cold" is გავცივდი.
 - id: gatsqent
   ka: გაწყენთ
   en: it will harm you (polite)
@@ -495,7 +495,7 @@
 - id: nabakhusevi
   ka: ნაბახუსევი
   en: hangover
-  usage: Built on ბახუსი, Bacchus. You are "on" a hangover, and in slang it is პახმელია.
+  usage: Built on ბახუსი, Bacchus. Georgians are "on" a hangover, ნაბახუსევზე. The slang word is პახმელია.
   forms:
     ნაბახუსევზე: hungover, with a hangover
 - id: nemsi

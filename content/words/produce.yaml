@@ -102,6 +102,12 @@
   usage: The berries may be white or black and ripen in early summer. The tree has the same name.
   forms:
     თუთაა: it's a mulberry
+- id: tkhileuli
+  ka: თხილეული
+  en: nuts (in general)
+  usage: Built on თხილი (hazelnut) and seen mostly in shops. It may not bring walnuts or peanuts to mind, so with an allergy name each nut too.
+  forms:
+    თხილეულზე: to nuts (of an allergy)
 - id: tkhili
   ka: თხილი
   en: hazelnut

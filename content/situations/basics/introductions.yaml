@@ -101,6 +101,7 @@ phrases:
   - id: introductions-24
     en: This is my friend.
     ka: გაიცანით, ჩემი მეგობარი.
+    note: Literally "meet my friend", so it is only for introducing someone.
   - id: introductions-25
     en: This is my wife.
     ka: ეს ჩემი ცოლია.

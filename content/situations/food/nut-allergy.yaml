@@ -20,9 +20,9 @@ phrases:
     note: კაკალი is the whole walnut or the tree. Listen for both კაკალი and ნიგოზი.
   - id: nut-allergy-28
     en: "I'm allergic to nuts: walnuts, hazelnuts and almonds."
-    ka: ნიგოზზე, თხილზე და ნუშზე ალერგია მაქვს.
+    ka: ნიგოზზე, თხილზე, ნუშზე და სხვა თხილეულზე ალერგია მაქვს.
     senses: { და: da-and }
-    note: No everyday word covers all nuts, so each is named. Peanuts, pistachios and cashews must be named separately.
+    note: The Georgian adds "and other nuts", but a cook may think only of these three. Name peanuts, pistachios and cashews separately.
   - id: nut-allergy-05
     en: I'm allergic to hazelnuts.
     ka: თხილზე ალერგია მაქვს.

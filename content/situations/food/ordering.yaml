@@ -30,7 +30,7 @@ phrases:
     ka: ჯერ არ აგვირჩევია.
   - id: ordering-07
     en: We're ready. Can we order?
-    ka: შეიძლება შევუკვეთოთ?
+    ka: მზად ვართ. შეიძლება შევუკვეთოთ?
   - id: ordering-08
     en: What will you have?
     ka: რას მიირთმევთ?
@@ -112,8 +112,9 @@ phrases:
     en: I'll eat here.
     ka: აქ შევჭამ.
   - id: ordering-27
-    en: To go, please. (take-away)
-    ka: წასაღებად მინდა.
+    en: To go (take-away), please.
+    ka: წასაღებად, თუ შეიძლება.
+    senses: { თუ: tu-if }
   - id: ordering-28
     en: We'd like to add one more dish.
     ka: კიდევ ერთ კერძს დავამატებთ.

@@ -18,6 +18,7 @@
 ენდრო: Madder; vowel-stem nominative of ენდროთი.
 ვანილი: Loanword, vanilla; nominative of ვანილის.
 თექა: nominative of the noun for felt, whose genitive is თექის
+თხილეული: თხილ-ეულ-ი, თხილი with the collective suffix -ეულ, as in ბოსტნეული
 ინვოისი: Loanword, invoice; nominative of ინვოისს.
 ინსტაგრამი: Brand name Instagram; nominative of ინსტაგრამზე.
 ინსულტი: Medical loanword, stroke; ინსულტია without the copula.

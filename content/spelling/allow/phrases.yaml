@@ -441,6 +441,7 @@
 თქვენებსაც: dative of თქვენები, your people, with the particle -აც
 თქვენთვისაა: თქვენთვის with the extension -ა and the copula -ა
 თხილამურების: თხილამურ-ებ-ის, genitive plural of თხილამური
+თხილეულზე: თხილ-ეულ-ზე, the collective noun თხილეული with -ზე, the postposition that ალერგია takes
 თხილზე: თხილი with -ზე, the postposition that ალერგია takes
 იბუპროფენზე: the drug name იბუპროფენი with -ზე
 იბუპროფენი: nominative of the international drug name ibuprofen
