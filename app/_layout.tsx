@@ -1,5 +1,6 @@
 import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
-import type { ReactElement } from "react";
+import * as SplashScreen from "expo-splash-screen";
+import { type ReactElement, useEffect } from "react";
 
 import { OverlayHost } from "@/lib/components/app-shell/overlay-host";
 import { useTheme } from "@/lib/contexts/theme-context";
@@ -8,6 +9,7 @@ export { ErrorScreen as ErrorBoundary } from "@/lib/components/app-shell/error-s
 
 export default function RootLayout(): ReactElement {
   const { background } = useTheme().colors;
+  useEffect(() => SplashScreen.hide(), []);
   return (
     <ThemeProvider value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
       <OverlayHost>

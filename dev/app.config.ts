@@ -14,6 +14,6 @@ export default function createDevelopmentConfig(context: ConfigContext): ExpoCon
     platforms: ["ios", "android", "web"],
     ios: { ...config.ios, bundleIdentifier: `${config.ios?.bundleIdentifier}.dev` },
     android: { ...config.android, package: `${config.android?.package}.dev` },
-    web: { name: config.name, favicon: "../assets/app/favicon.png", output: "single" },
+    web: { name: config.name, favicon: require.resolve("../assets/app/favicon.png"), output: "single" },
   };
 }

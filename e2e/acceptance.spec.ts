@@ -9,6 +9,7 @@ import {
   getPhraseRow,
   getText,
   openAsSubscriber,
+  openWholeApp,
   playDetail,
   playRow,
   seedStorage,
@@ -139,7 +140,7 @@ databaseTest(
   "acceptance 10: an offline report is queued, then sent",
   { tag: "@database" },
   async ({ page, context, database }) => {
-    await page.goto(`/phrase/${FREE_PHRASE.id}`, { waitUntil: "networkidle" });
+    await openWholeApp(page, `/phrase/${FREE_PHRASE.id}`);
     await context.setOffline(true);
     await submitReport(page, "The second word is wrong 🙂");
     await getButton(page, "Back").click();

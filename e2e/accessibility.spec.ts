@@ -1,7 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
 import type { Locator, Page } from "@playwright/test";
 
-import { getButton, getText, openAsSubscriber, seedSubscription } from "./support/app-actions";
+import { getButton, getText, openAsSubscriber, openWholeApp, seedSubscription } from "./support/app-actions";
 import { recordClip } from "./support/audio-probe";
 import { FREE_PHRASE, phrasebook } from "./support/built-pack";
 import { expect, test } from "./support/fixtures";
@@ -36,7 +36,7 @@ const SCREENS: Record<string, ScreenCase> = {
     prepare: (page) =>
       getButton(page, /^Save:/)
         .click()
-        .then(() => page.goto("/saved", { waitUntil: "networkidle" })),
+        .then(() => openWholeApp(page, "/saved")),
   },
   Settings: { urlPath: "/settings" },
   Licences: { urlPath: "/licenses" },
@@ -50,7 +50,7 @@ async function openScreen(page: Page, { urlPath, isSubscriber, prepare }: Screen
   if (isSubscriber) {
     await seedSubscription(page);
   }
-  await page.goto(urlPath, { waitUntil: "networkidle" });
+  await openWholeApp(page, urlPath);
   await page.getByRole("button").first().waitFor();
   await prepare?.(page);
   await expect(page.getByRole("progressbar", { name: "Loading" })).toBeHidden();

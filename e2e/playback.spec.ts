@@ -5,9 +5,9 @@ import { transliterateText } from "@/lib/georgian/alphabet";
 import {
   AUDIO_TOAST,
   getButton,
-  getPhraseRow,
   getText,
   openAsSubscriber,
+  openWholeApp,
   playDetail,
   playRow,
 } from "./support/app-actions";
@@ -33,7 +33,7 @@ for (const [failureName, handleRoute] of Object.entries(FAILURES)) {
 }
 
 test("a clip that failed offline plays once the connection is back", async ({ page, context }) => {
-  await page.goto("/situation/taxi", { waitUntil: "networkidle" });
+  await openWholeApp(page, "/situation/taxi");
   await context.setOffline(true);
   await getButton(page, `Play: ${FREE_PHRASE.english}`).click();
   await expect(getText(page, AUDIO_TOAST)).toBeVisible();
@@ -56,7 +56,7 @@ test("the speaker is busy while its clip loads", async ({ page }) => {
 
 test("Detail loads its clip on opening", async ({ page, context }) => {
   const responsePromise = page.waitForResponse(`**/audio/${FREE_PHRASE.audioKey}`);
-  await page.goto(`/phrase/${FREE_PHRASE.id}`, { waitUntil: "networkidle" });
+  await openWholeApp(page, `/phrase/${FREE_PHRASE.id}`);
   await (await responsePromise).finished();
   await context.setOffline(true);
   expect((await playDetail(page)).src).toContain(FREE_PHRASE.audioKey);

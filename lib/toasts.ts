@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 import Toast from "react-native-toast-message";
 
 const TOAST_DURATION_MS = 4000;
@@ -9,6 +9,8 @@ export interface ToastAction {
 }
 
 export function showToast(message: string, action?: ToastAction): void {
+  // On Android the keyboard would cover the toast.
+  Keyboard.dismiss();
   Toast.show({ text1: message, props: { action }, visibilityTime: TOAST_DURATION_MS });
   AccessibilityInfo.announceForAccessibility(message);
 }

@@ -229,7 +229,7 @@
   usage: Literally "successes", the plural of წარმატება. It is also a friendly way to end a conversation.
 - id: chirime
   ka: ჭირიმე
-  en: dear (in an endearment)
+  en: dear (in a term of affection)
   usage: შენი ჭირიმე means roughly "may your troubles be mine". It shows affection, thanks or coaxing.
 - id: he
   ka: ჰე

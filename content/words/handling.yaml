@@ -30,7 +30,7 @@
 - id: amogitant
   ka: ამოგიტანთ
   en: I'll bring up to you
-  usage: ამო- means up towards the person you are talking to, so it is what reception says about things for your room.
+  usage: ამო- means up towards the speaker or the listener, so it is what reception says about things for your room.
 - id: amovigheb
   ka: ამოვიღებ
   en: I'll take out

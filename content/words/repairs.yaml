@@ -257,7 +257,7 @@
 - id: tserakvi
   ka: წერაქვი
   en: pickaxe
-  usage: Mountaineers use the same word for an ice axe.
+  usage: For digging hard ground. A mountaineer's ice axe is წერაყინი.
 - id: tsvetavs
   ka: წვეთავს
   en: it's dripping

@@ -500,7 +500,7 @@
     საბურავის: of the tyre
 - id: sadgomi
   ka: სადგომი
-  en: parking place; pound
+  en: parking place; car pound
   usage: Literally a place for standing. Towed cars go to the საჯარიმო სადგომი, the "penalty" one.
   forms:
     სადგომზე: to, at the pound or car park

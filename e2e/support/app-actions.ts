@@ -66,7 +66,7 @@ export async function openAsSubscriber(page: Page, urlPath: string) {
 /** Presses the centre of `target` and drags by the offset, without releasing. */
 export async function startDrag(page: Page, target: Locator, offsetX: number, offsetY: number) {
   await target.hover();
-  const box = await target.boundingBox();
+  const box = (await target.boundingBox())!;
   await page.mouse.down();
   await page.mouse.move(box.x + box.width / 2 + offsetX, box.y + box.height / 2 + offsetY, { steps: 12 });
 }
@@ -92,4 +92,11 @@ export async function submitReport(page: Page, comment: string) {
   await page.getByRole("textbox", { name: "Comment" }).fill(comment);
   await getButton(page, "Send").click();
   await expect(page.getByRole("dialog", { name: "Report a problem" })).toBeHidden();
+}
+
+/** Opens `urlPath` and waits for the scripts that a phone has in its bundle, so that the page can go offline. */
+export async function openWholeApp(page: Page, urlPath: string) {
+  const lastScriptPromise = page.waitForResponse("**/deferred-module-*.js");
+  await page.goto(urlPath);
+  await (await lastScriptPromise).finished();
 }

@@ -72,5 +72,5 @@ export async function recordClip(page: Page, action: () => Promise<unknown>) {
     (index) => window.playedClips[index]?.hasStopped && window.playedClips[index].positionMs > 0,
     clipIndex,
   );
-  return (await getPlayedClips(page))[clipIndex];
+  return (await getPlayedClips(page))[clipIndex]!;
 }

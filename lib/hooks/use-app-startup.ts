@@ -44,11 +44,5 @@ export function useAppStartup(services: AppServices): Runtime | null {
     void startup.then(setRuntime);
   }, [startup]);
 
-  useEffect(() => {
-    if (runtime) {
-      SplashScreen.hide();
-    }
-  }, [runtime]);
-
   return runtime;
 }

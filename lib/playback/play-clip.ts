@@ -71,7 +71,7 @@ export function playClip(
     } else if (load.status === "failed" || stallDurationMs >= STALL_TIMEOUT_MS) {
       load.status = "failed";
       onEvent({ type: "CLIP_FAILED" });
-    } else if (lastPositionMs > 0) {
+    } else if (load.status === "played") {
       reportProgress();
     }
   }

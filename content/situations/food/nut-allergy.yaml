@@ -19,10 +19,10 @@ phrases:
     ka: ჩემთვის კაკალი არანაირი სახით არ შეიძლება.
     note: კაკალი is the whole walnut or the tree. Listen for both კაკალი and ნიგოზი.
   - id: nut-allergy-28
-    en: "I'm allergic to nuts: walnuts, hazelnuts and almonds."
+    en: I'm allergic to walnuts, hazelnuts, almonds and other nuts.
     ka: ნიგოზზე, თხილზე, ნუშზე და სხვა თხილეულზე ალერგია მაქვს.
     senses: { და: da-and }
-    note: The Georgian adds "and other nuts", but a cook may think only of these three. Name peanuts, pistachios and cashews separately.
+    note: A cook may think only of the three named. Name peanuts, pistachios and cashews separately.
   - id: nut-allergy-05
     en: I'm allergic to hazelnuts.
     ka: თხილზე ალერგია მაქვს.

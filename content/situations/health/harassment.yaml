@@ -34,7 +34,7 @@ phrases:
     ka: ხელი გამიშვი!
     register: familiar
   - id: harassment-10
-    en: Go away!
+    en: Go away! Get away from me!
     ka: მომშორდი!
     register: familiar
   - id: harassment-11

@@ -31,7 +31,7 @@ phrases:
     en: There's a smell of gas.
     ka: გაზის სუნია.
   - id: help-28
-    en: Be careful!
+    en: Watch out! Be careful!
     ka: ფრთხილად!
   - id: help-08
     en: Everyone get outside!

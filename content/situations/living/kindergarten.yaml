@@ -78,7 +78,7 @@ phrases:
     en: We have a show on Friday.
     ka: პარასკევს ზეიმი გვაქვს.
     speaker: them
-    note: A ზეიმი is a children's performance for parents, with poems and often costumes.
+    note: ზეიმი means a celebration. At a kindergarten it is a children's performance for parents, with poems and often costumes.
   - id: kindergarten-22
     en: Please add me to the parents' group.
     ka: მშობლების ჯგუფში დამამატეთ.

@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactElement, type ReactNode, useEffect } from "react";
@@ -19,6 +20,8 @@ export function SystemThemeProvider({ children }: { children: ReactNode }): Reac
   return (
     <ThemeContext value={theme}>
       <StatusBar style="auto" />
+      {/* Without this entry, expo-navigation-bar has no state to restore after full screen. */}
+      <NavigationBar style="auto" hidden={false} />
       {children}
     </ThemeContext>
   );

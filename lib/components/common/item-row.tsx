@@ -47,7 +47,10 @@ export function ItemRow({ kind, item, resource, onOpen, longPressAction, childre
   }
 
   return (
-    <View testID={`${kind}-row-${item.id}`} style={[cardStyle, styles.row, isLocked && styles.locked]}>
+    <View
+      testID={`${kind}-row-${item.id}`}
+      style={[cardStyle, styles.row, isLocked && kind === "phrase" && styles.locked]}
+    >
       <Touchable
         onPress={ignoreAfterSwipe(guardAction(onOpen))}
         onLongPress={longPressAction && ignoreAfterSwipe(longPressAction.run)}

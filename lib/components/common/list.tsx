@@ -35,7 +35,7 @@ export function ScrollColumn(props: ScrollViewProps): ReactElement {
 
 interface GridProps<Item> {
   items: Item[];
-  renderTile: (item: Item, index: number) => ReactElement;
+  renderTile: (item: Item, tileWidth: number) => ReactElement;
   header?: ReactElement;
 }
 
@@ -48,17 +48,18 @@ export function Grid<Item extends { id: string }>({ items, renderTile, header }:
   const rowWidth = Math.min(useSafeAreaSize().width, MAX_CONTENT_WIDTH) - 2 * SCREEN_PADDING + ITEM_GAP;
   const fittingCount = Math.floor(rowWidth / (MIN_TILE_WIDTH * fontScale + ITEM_GAP));
   const columnCount = Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT);
-  const cellStyle = { flex: 1, maxWidth: rowWidth / columnCount - ITEM_GAP };
+  const tileWidth = rowWidth / columnCount - ITEM_GAP;
   return (
     <List
       // FlatList cannot change its column count.
       key={columnCount}
       data={items}
       numColumns={columnCount}
+      initialNumToRender={4}
       maxToRenderPerBatch={2}
       columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
       ListHeaderComponent={header}
-      renderItem={({ item, index }) => <View style={cellStyle}>{renderTile(item, index)}</View>}
+      renderItem={({ item }) => <View style={{ width: tileWidth, flexShrink: 1 }}>{renderTile(item, tileWidth)}</View>}
     />
   );
 }

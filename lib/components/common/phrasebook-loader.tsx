@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 
 import { useRuntime } from "@/lib/contexts/runtime-context";
 
+import { InterruptibleMount } from "./interruptible-mount";
 import { LoadingState } from "./spinner";
 
 /** Renders `children` once the whole pack is loaded, so that they can call `usePhrasebook`. */
@@ -18,5 +19,5 @@ export function PhrasebookLoader({ children }: { children: ReactNode }): ReactNo
   if (error) {
     throw error;
   }
-  return isLoaded ? children : <LoadingState />;
+  return isLoaded ? <InterruptibleMount>{children}</InterruptibleMount> : <LoadingState />;
 }

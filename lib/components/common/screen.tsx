@@ -43,7 +43,11 @@ export function Screen({ children, ...headerProps }: HeaderProps & { children: R
   const { top, right, bottom, left } = useSafeAreaInsets();
   const paddingBottom = headerProps.kind === "tab" ? 0 : bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingLeft: left, paddingRight: right }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-paddingBottom}
+      style={[styles.screen, { paddingLeft: left, paddingRight: right }]}
+    >
       <View style={[styles.column, { paddingTop: top, paddingBottom }]}>
         <Header {...headerProps} />
         {children}

@@ -17,6 +17,7 @@ import { SCREEN_PADDING } from "@/lib/theme";
 
 import { AppText } from "./app-text";
 import { IconButton } from "./button";
+import { InterruptibleMount } from "./interruptible-mount";
 import { ITEM_GAP } from "./list";
 
 const MAX_SHEET_WIDTH = 600;
@@ -31,41 +32,45 @@ export function Sheet({ title, children }: { title: string; children: ReactNode 
 
   return (
     <Portal name={portalName}>
-      <GestureHandlerRootView
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={closeSheet}
-        style={StyleSheet.absoluteFill}
-      >
-        <BottomSheet
-          // By default the library presents the whole sheet to a screen reader as one slider.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-          backdropComponent={SheetBackdrop}
-          enablePanDownToClose
-          enableBlurKeyboardOnGesture
-          keyboardBlurBehavior="restore"
-          topInset={insets.top + TOP_GAP}
-          onClose={closeSheet}
-          style={{ marginHorizontal: Math.max((width - MAX_SHEET_WIDTH) / 2, 0) }}
+      {/* The portal host renders its children without keys, and the next sheet would reuse this one's state. */}
+      <InterruptibleMount key={portalName}>
+        <GestureHandlerRootView
+          collapsable={false}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={closeSheet}
+          style={StyleSheet.absoluteFill}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View style={[styles.content, { paddingBottom: insets.bottom + SCREEN_PADDING }]}>
-              <View style={styles.header}>
-                <AppText role="heading" variant="heading" style={styles.title}>
-                  {title}
-                </AppText>
-                <IconButton label="Close" icon="close" onPress={closeSheet} />
+          <BottomSheet
+            // By default the library presents the whole sheet to a screen reader as one slider.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            backdropComponent={SheetBackdrop}
+            enablePanDownToClose
+            enableBlurKeyboardOnGesture
+            keyboardBlurBehavior="restore"
+            topInset={insets.top + TOP_GAP}
+            onClose={closeSheet}
+            style={{ marginHorizontal: Math.max((width - MAX_SHEET_WIDTH) / 2, 0) }}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: insets.bottom + SCREEN_PADDING }]}>
+                <View style={styles.header}>
+                  <AppText role="heading" variant="heading" style={styles.title}>
+                    {title}
+                  </AppText>
+                  <IconButton label="Close" icon="close" onPress={closeSheet} />
+                </View>
+                {children}
               </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </InterruptibleMount>
     </Portal>
   );
 }

@@ -8,6 +8,7 @@ import { LockBadge } from "./lock-badge";
 import { ObjectPicture } from "./pictures";
 import { Touchable } from "./touchable";
 
+export const TILE_PADDING = 12;
 export const TILE_PICTURE_STYLE = { height: 92 };
 
 interface TileProps {
@@ -51,6 +52,6 @@ export function GroupTile({ group, imageKey, caption, ...props }: GroupTileProps
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1 },
-  text: { paddingHorizontal: 12, paddingVertical: 10 },
+  text: { paddingHorizontal: TILE_PADDING, paddingVertical: 10 },
   lock: { position: "absolute", top: 8, right: 8 },
 });

@@ -19,6 +19,7 @@ export function DownloadPanel(): ReactElement {
     value: state,
     context: { reason },
   } = snapshot;
+  const canPause = state === "downloading" || (state === "paused" && reason !== "user");
   const startDownload = guardAction(() => download.send({ type: "START" }));
 
   return (
@@ -33,12 +34,9 @@ export function DownloadPanel(): ReactElement {
         {reason === "cellular" && (
           <Button label="Use mobile data" onPress={() => download.send({ type: "ALLOW_CELLULAR" })} />
         )}
-        {reason === "user" ? (
-          <Button label="Resume" icon="resume" onPress={startDownload} />
-        ) : (
-          (state === "downloading" || reason === "connection") && (
-            <Button label="Pause" icon="pause" variant="tonal" onPress={() => download.send({ type: "PAUSE" })} />
-          )
+        {reason === "user" && <Button label="Resume" icon="resume" onPress={startDownload} />}
+        {canPause && (
+          <Button label="Pause" icon="pause" variant="tonal" onPress={() => download.send({ type: "PAUSE" })} />
         )}
         {state !== "none" && (
           <Button label="Delete" icon="delete" variant="plain" onPress={() => openSheet({ kind: "delete-download" })} />

@@ -3,8 +3,10 @@ import { StyleSheet, View } from "react-native";
 
 import { getRequired } from "@/lib/collections";
 import { useRuntime } from "@/lib/contexts/runtime-context";
+import { useTheme } from "@/lib/contexts/theme-context";
 import { getWordForm } from "@/lib/georgian/tokens";
 import { useAccess } from "@/lib/hooks/use-access";
+import { useIsShortWindow } from "@/lib/hooks/use-is-short-window";
 import { usePhrasebook } from "@/lib/hooks/use-pack";
 import type { Pattern, Phrase } from "@/lib/pack/schema";
 
@@ -29,6 +31,8 @@ export function PatternScreen({
   initialPhraseId?: string;
 }): ReactElement {
   const { playback } = useRuntime();
+  const { colors } = useTheme();
+  const isShortWindow = useIsShortWindow();
   const pattern = usePhrasebook().patternsById.get(patternId);
   const [selectedId, setSelectedId] = useState(initialPhraseId);
   const selectedFiller = pattern?.fillers.find(({ phraseId }) => phraseId === selectedId) ?? pattern?.fillers[0];
@@ -45,9 +49,11 @@ export function PatternScreen({
     <PhraseGuard phraseId={selectedFiller.phraseId}>
       {(phrase) => (
         <Screen title="Pattern" actions={<StarButton kind="phrase" item={phrase} />}>
-          <ScrollColumn>
+          <ScrollColumn stickyHeaderIndices={isShortWindow ? [] : [1]}>
             <AppText variant="heading">{pattern.frameEnglish}</AppText>
-            <PhraseTokens phrase={phrase} slotIndex={pattern.slotIndex} />
+            <View style={{ backgroundColor: colors.background }}>
+              <PhraseTokens phrase={phrase} slotIndex={pattern.slotIndex} />
+            </View>
             <AppText color="secondaryText">{phrase.english}</AppText>
             <SectionHeading>Swap the word</SectionHeading>
             <View role="radiogroup" aria-label="Swap the word" style={styles.fillers}>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useRuntime } from "@/lib/contexts/runtime-context";
 import { useTheme } from "@/lib/contexts/theme-context";
 import { useAccess } from "@/lib/hooks/use-access";
+import { useIsShortWindow } from "@/lib/hooks/use-is-short-window";
 import { useItemStatus, usePreloadedClip } from "@/lib/hooks/use-playback";
 import type { Phrase } from "@/lib/pack/schema";
 import type { Speed } from "@/lib/playback/playback-machine";
@@ -13,10 +14,10 @@ import { PREMIUM_FEATURE } from "@/lib/premium/access";
 import { AppText } from "../common/app-text";
 import { IconButton } from "../common/button";
 
-const SIDE_BUTTON_SIZE = 52;
+const BUTTON_SIZE = 56;
 const SPEED_BUTTONS = {
-  normal: { label: "Play", icon: "play", variant: "filled", size: 64 },
-  slow: { label: "Play slowly", icon: "slow", variant: "tonal", size: SIDE_BUTTON_SIZE },
+  normal: { label: "Play", icon: "play", variant: "filled", size: BUTTON_SIZE },
+  slow: { label: "Play slowly", icon: "slow", variant: "tonal", size: BUTTON_SIZE },
 } as const;
 
 interface PhraseControlsProps {
@@ -46,7 +47,7 @@ export function PhraseControls({ phrase, leading, trailing }: PhraseControlsProp
             label="Show full screen"
             icon="fullScreen"
             variant="tonal"
-            size={SIDE_BUTTON_SIZE}
+            size={BUTTON_SIZE}
             onPress={guardAction(() => router.navigate(`/show/${phrase.id}`))}
           />
         </Captioned>
@@ -72,7 +73,10 @@ function SpeedButton({ phrase, speed }: { phrase: Phrase; speed: Speed }): React
   );
 }
 
-function Captioned({ caption, children }: { caption: string; children: ReactNode }): ReactElement {
+function Captioned({ caption, children }: { caption: string; children: ReactNode }): ReactNode {
+  if (useIsShortWindow()) {
+    return children;
+  }
   return (
     <View style={styles.captioned}>
       {children}
@@ -92,6 +96,6 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
     borderTopWidth: 1,
   },
-  buttons: { flex: 1, flexDirection: "row", alignItems: "flex-end", justifyContent: "center", gap: 18 },
+  buttons: { flex: 1, flexDirection: "row", justifyContent: "center", gap: 18 },
   captioned: { alignItems: "center", gap: 2 },
 });

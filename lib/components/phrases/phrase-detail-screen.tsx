@@ -28,10 +28,11 @@ const MIN_PICTURE_HEIGHT = 120;
 
 export function PhraseDetailScreen({ phrase }: { phrase: Phrase }): ReactElement {
   const { situationsById, phrasesBySituationId } = usePhrasebook();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const isWide = width >= WIDE_LAYOUT_WIDTH;
-  const maxPictureWidth = Math.max(height - RESERVED_HEIGHT, MIN_PICTURE_HEIGHT) * PICTURE_ASPECT_RATIO;
+  const maxPictureWidth = Math.max(height - RESERVED_HEIGHT * fontScale, MIN_PICTURE_HEIGHT) * PICTURE_ASPECT_RATIO;
+  const pictureWidth = Math.min(maxPictureWidth, width - left - right - 2 * SCREEN_PADDING);
 
   const situation = getRequired(situationsById, phrase.situationId);
   const siblings = getRequired(phrasesBySituationId, phrase.situationId);
@@ -49,11 +50,7 @@ export function PhraseDetailScreen({ phrase }: { phrase: Phrase }): ReactElement
         <Header title={situation.title} actions={<StarButton kind="phrase" item={phrase} />} />
         <ScrollView key={phrase.id} contentContainerStyle={[styles.content, isWide && styles.wideContent]}>
           {!isWide && (
-            <ScenePicture
-              situation={situation}
-              variant="header"
-              style={[styles.picture, { maxWidth: maxPictureWidth }]}
-            />
+            <ScenePicture situation={situation} variant="header" style={[styles.picture, { width: pictureWidth }]} />
           )}
           <View>
             <View style={styles.metadata}>
@@ -108,6 +105,6 @@ const styles = StyleSheet.create({
   rightPage: { flex: 1 },
   content: { flexGrow: 1, gap: 12, paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
   wideContent: { justifyContent: "center", paddingHorizontal: 24 },
-  picture: { width: "100%", aspectRatio: PICTURE_ASPECT_RATIO, alignSelf: "center", borderRadius: CARD_RADIUS },
+  picture: { aspectRatio: PICTURE_ASPECT_RATIO, alignSelf: "center", borderRadius: CARD_RADIUS },
   metadata: { flexDirection: "row", flexWrap: "wrap", columnGap: 10, marginBottom: 2 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsShortWindow } from "@/lib/hooks/use-is-short-window";
 import { usePhrasebook } from "@/lib/hooks/use-pack";
 import { openSheet } from "@/lib/hooks/use-sheet-store";
 import { CARD_RADIUS } from "@/lib/theme";
@@ -15,6 +16,7 @@ import { PhraseRow } from "./phrase-row";
 
 export function PhraseListScreen({ situationId }: { situationId: string }): ReactElement {
   const { situationsById, phrasesBySituationId } = usePhrasebook();
+  const isShortWindow = useIsShortWindow();
   const situation = situationsById.get(situationId);
   if (!situation) {
     return <NotFoundScreen />;
@@ -33,7 +35,7 @@ export function PhraseListScreen({ situationId }: { situationId: string }): Reac
         windowSize={15}
         ListHeaderComponent={
           <View style={styles.introduction}>
-            <ScenePicture situation={situation} variant="thumbnail" style={styles.picture} />
+            {!isShortWindow && <ScenePicture situation={situation} variant="thumbnail" style={styles.picture} />}
             <MixedText variant="caption" color="secondaryText" style={styles.advice}>
               {situation.advice}
             </MixedText>

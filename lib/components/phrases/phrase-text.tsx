@@ -12,6 +12,9 @@ import { GeorgianText } from "../common/georgian-text";
 import { HighlightedTokens } from "./highlighted-tokens";
 import { PhraseTags } from "./phrase-tags";
 
+/** At the largest text size the Georgian is still the largest text, and few of its words need breaking. */
+const MAX_GEORGIAN_SCALE = 1.65;
+
 /** A phrase in English, Georgian and transliteration, with the spoken word lit. */
 export function PhraseText({ phrase }: { phrase: Phrase }): ReactElement {
   const spokenIndex = useSpokenTokenIndex(phrase.id);
@@ -22,7 +25,7 @@ export function PhraseText({ phrase }: { phrase: Phrase }): ReactElement {
     <View style={styles.text}>
       <PhraseTags phrase={phrase} color={isLocked ? "text" : "accent"} />
       <AppText>{phrase.english}</AppText>
-      <GeorgianText size={20}>
+      <GeorgianText size={20} maxFontSizeMultiplier={MAX_GEORGIAN_SCALE}>
         <HighlightedTokens tokens={splitTokens(phrase.georgian)} highlightedIndex={spokenIndex} />
       </GeorgianText>
       {showTranslit && (

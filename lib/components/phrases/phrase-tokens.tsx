@@ -18,15 +18,28 @@ import { Touchable } from "../common/touchable";
 /** The Georgian font size as a fraction of the window's shorter side. */
 const FONT_SIZE_RATIO = 0.07;
 const MAX_FONT_SIZE = 36;
+const MIN_FONT_SIZE = 20;
+/** A longer phrase is set smaller, so that it covers about the same area and stays in view. */
+const MAX_FULL_SIZE_LENGTH = 28;
 const MAX_FONT_SCALE = 1.5;
 
 /** A phrase as separate words, each with its transliteration beneath it and its word card behind it. */
 export function PhraseTokens({ phrase, slotIndex }: { phrase: Phrase; slotIndex?: number }): ReactElement {
   const spokenIndex = useSpokenTokenIndex(phrase.id);
+  const { width, height } = useWindowDimensions();
+  const fullFontSize = Math.min(Math.min(width, height) * FONT_SIZE_RATIO, MAX_FONT_SIZE);
+  const lengthScale = Math.sqrt(Math.min(MAX_FULL_SIZE_LENGTH / phrase.georgian.length, 1));
+  const fontSize = Math.max(Math.round(fullFontSize * lengthScale), MIN_FONT_SIZE);
   return (
     <View testID="phrase-tokens" style={styles.tokens}>
       {phrase.tokens.map((token, index) => (
-        <TokenChip key={index} token={token} isSpoken={index === spokenIndex} isSlot={index === slotIndex} />
+        <TokenChip
+          key={index}
+          token={token}
+          fontSize={fontSize}
+          isSpoken={index === spokenIndex}
+          isSlot={index === slotIndex}
+        />
       ))}
     </View>
   );
@@ -34,20 +47,20 @@ export function PhraseTokens({ phrase, slotIndex }: { phrase: Phrase; slotIndex?
 
 interface TokenChipProps {
   token: Token;
+  fontSize: number;
   isSpoken: boolean;
   isSlot: boolean;
 }
 
 const TokenChip = memo(function TokenChip({
   token: { wordId, surface },
+  fontSize,
   isSpoken,
   isSlot,
 }: TokenChipProps): ReactElement {
   const { colors, cardStyle } = useTheme();
-  const { width, height } = useWindowDimensions();
   const { guardAction } = useAccess(PREMIUM_FEATURE);
   const [showTranslit] = useSetting("showTranslit");
-  const fontSize = Math.min(Math.round(Math.min(width, height) * FONT_SIZE_RATIO), MAX_FONT_SIZE);
 
   const chipProps = {
     testID: isSpoken ? "spoken-token" : undefined,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useRuntime } from "@/lib/contexts/runtime-context";
 import { useAccess } from "@/lib/hooks/use-access";
+import { useIsShortWindow } from "@/lib/hooks/use-is-short-window";
 import { useCatalog } from "@/lib/hooks/use-pack";
 import { PREMIUM_FEATURE } from "@/lib/premium/access";
 import { CARD_RADIUS } from "@/lib/theme";
@@ -20,6 +21,7 @@ const PICTURED_SITUATION_IDS = ["market", "feast", "marshrutka-find"];
 
 export function PaywallScreen(): ReactElement {
   const { situations } = useCatalog();
+  const isShortWindow = useIsShortWindow();
   const features: [IconName, string][] = [
     ["play", `Every phrase in ${situations.length} situations, with audio`],
     ["download", "Offline listening"],
@@ -32,13 +34,15 @@ export function PaywallScreen(): ReactElement {
     <Screen kind="modal" title="Alaverdi Premium">
       <ScrollColumn>
         <View style={styles.column}>
-          <View style={styles.pictures}>
-            {situations
-              .filter(({ id }) => PICTURED_SITUATION_IDS.includes(id))
-              .map((situation) => (
-                <ScenePicture key={situation.id} situation={situation} variant="thumbnail" style={styles.picture} />
-              ))}
-          </View>
+          {!isShortWindow && (
+            <View style={styles.pictures}>
+              {situations
+                .filter(({ id }) => PICTURED_SITUATION_IDS.includes(id))
+                .map((situation) => (
+                  <ScenePicture key={situation.id} situation={situation} variant="thumbnail" style={styles.picture} />
+                ))}
+            </View>
+          )}
           <View style={styles.features}>
             {features.map(([icon, text]) => (
               <View key={icon} style={styles.feature}>

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactElement, useEffect } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { Controller, type FieldErrors, useForm } from "react-hook-form";
+import { AccessibilityInfo } from "react-native";
 import * as z from "zod/mini";
 
 import { usePhrasebook } from "@/lib/hooks/use-pack";
@@ -103,11 +104,20 @@ export function ReportSheet({ target }: { target: ReportTarget }): ReactElement 
           />
         )}
       />
-      <Button label="Send" isBusy={formState.isSubmitting} onPress={() => void handleSubmit(sendReport)()} />
+      <Button
+        label="Send"
+        isBusy={formState.isSubmitting}
+        onPress={() => void handleSubmit(sendReport, announceErrors)()}
+      />
       <AppText variant="caption" color="secondaryText">
         A report carries what you enter here, the item it is about, the time, the content version and a random id for
         this install.
       </AppText>
     </Sheet>
   );
+}
+
+/** iOS has no live regions. */
+function announceErrors({ comment, email }: FieldErrors<FormValues>): void {
+  AccessibilityInfo.announceForAccessibility((comment ?? email)?.message ?? "");
 }

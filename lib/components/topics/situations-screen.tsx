@@ -17,7 +17,7 @@ export function SituationsScreen({ topicId }: { topicId: string }): ReactElement
     <Screen title={topic.title}>
       <List
         data={situations.filter((situation) => situation.topicId === topicId)}
-        initialNumToRender={8}
+        initialNumToRender={7}
         renderItem={({ item }) => <SituationRow situation={item} />}
       />
     </Screen>

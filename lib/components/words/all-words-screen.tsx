@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePhrasebook } from "@/lib/hooks/use-pack";
@@ -16,12 +16,14 @@ import { WordRow } from "./word-row";
 
 export function AllWordsScreen(): ReactElement {
   const { pack } = usePhrasebook();
+  // FlashList measures its first rows synchronously, so it gets them in a render after the screen's own.
+  const allWords = useDeferredValue(pack.words, []);
   const [query, setQuery] = useState("");
   return (
     <Screen title="All words">
       <View style={styles.results}>
         {query.trim() === "" ? (
-          <WordList words={pack.words} />
+          <WordList words={allWords} />
         ) : (
           <MatchingWords query={query} onClear={() => setQuery("")} />
         )}

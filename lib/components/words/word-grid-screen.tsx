@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from "react";
 
+import { splitTokens } from "@/lib/georgian/tokens";
 import { useAccess } from "@/lib/hooks/use-access";
 import { usePhrasebook } from "@/lib/hooks/use-pack";
 import { openSheet } from "@/lib/hooks/use-sheet-store";
@@ -9,12 +10,14 @@ import { PREMIUM_FEATURE } from "@/lib/premium/access";
 import { Grid } from "../common/list";
 import { NotFoundScreen } from "../common/not-found-screen";
 import { Screen } from "../common/screen";
-import { Tile, TILE_PICTURE_STYLE } from "../common/tile";
+import { Tile, TILE_PADDING, TILE_PICTURE_STYLE } from "../common/tile";
 import { WordPicture } from "./word-picture";
 import { WordText } from "./word-text";
 
-/** A longer word is set smaller, so that it stays on one line of a tile. */
-const MAX_FULL_SIZE_LENGTH = 10;
+const MAX_FONT_SIZE = 18;
+const MIN_FONT_SIZE = 12;
+/** The width of a wide Georgian letter at font size 1. */
+const LETTER_WIDTH = 0.76;
 
 export function WordGridScreen({ dictTopicId }: { dictTopicId: string }): ReactElement {
   const { pack, wordsByDictTopicId } = usePhrasebook();
@@ -29,12 +32,12 @@ export function WordGridScreen({ dictTopicId }: { dictTopicId: string }): ReactE
   ];
   return (
     <Screen title={dictTopic.title}>
-      <Grid items={picturedFirst} renderTile={(word) => <WordTile word={word} />} />
+      <Grid items={picturedFirst} renderTile={(word, width) => <WordTile word={word} width={width} />} />
     </Screen>
   );
 }
 
-const WordTile = memo(function WordTile({ word }: { word: Word }): ReactElement {
+const WordTile = memo(function WordTile({ word, width }: { word: Word; width: number }): ReactElement {
   const { isLocked, guardAction } = useAccess(PREMIUM_FEATURE);
   return (
     <Tile
@@ -42,7 +45,13 @@ const WordTile = memo(function WordTile({ word }: { word: Word }): ReactElement 
       isLocked={isLocked}
       onPress={guardAction(() => openSheet({ kind: "word", wordId: word.id }))}
     >
-      <WordText word={word} georgianSize={word.georgian.length > MAX_FULL_SIZE_LENGTH ? 15 : 18} />
+      <WordText word={word} georgianSize={getFontSize(word.georgian, width - 2 * TILE_PADDING)} />
     </Tile>
   );
 });
+
+/** Sets a long word smaller, so that it stays on one line. */
+function getFontSize(georgian: string, lineWidth: number): number {
+  const letterCount = Math.max(...splitTokens(georgian).map((token) => token.length));
+  return Math.min(Math.max(Math.floor(lineWidth / (letterCount * LETTER_WIDTH)), MIN_FONT_SIZE), MAX_FONT_SIZE);
+}

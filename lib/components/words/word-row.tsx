@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from "react";
 
-import { useAccess } from "@/lib/hooks/use-access";
 import { openSheet } from "@/lib/hooks/use-sheet-store";
 import type { Word } from "@/lib/pack/schema";
 import { PREMIUM_FEATURE } from "@/lib/premium/access";
@@ -10,7 +9,6 @@ import { WordPicture } from "./word-picture";
 import { WordText } from "./word-text";
 
 export const WordRow = memo(function WordRow({ word }: { word: Word }): ReactElement {
-  const { isLocked } = useAccess(PREMIUM_FEATURE);
   return (
     <ItemRow
       kind="word"
@@ -19,7 +17,7 @@ export const WordRow = memo(function WordRow({ word }: { word: Word }): ReactEle
       onOpen={() => openSheet({ kind: "word", wordId: word.id })}
     >
       <WordPicture word={word} height={52} />
-      <WordText word={word} georgianSize={18} isDimmed={isLocked} />
+      <WordText word={word} georgianSize={18} />
     </ItemRow>
   );
 });

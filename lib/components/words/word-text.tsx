@@ -10,18 +10,16 @@ import { GeorgianText } from "../common/georgian-text";
 interface WordTextProps {
   word: Pick<Word, "georgian" | "translit" | "english">;
   georgianSize: number;
-  /** In a dimmed row only the main text colour keeps enough contrast. */
-  isDimmed?: boolean;
   variant?: "body" | "caption";
 }
 
-export function WordText({ word, georgianSize, isDimmed, variant = "caption" }: WordTextProps): ReactElement {
+export function WordText({ word, georgianSize, variant = "caption" }: WordTextProps): ReactElement {
   const [showTranslit] = useSetting("showTranslit");
   return (
     <View style={styles.text}>
       <GeorgianText size={georgianSize}>{word.georgian}</GeorgianText>
       {showTranslit && (
-        <AppText variant={variant} color={isDimmed ? "text" : "secondaryText"}>
+        <AppText variant={variant} color="secondaryText">
           {word.translit}
         </AppText>
       )}
