@@ -304,7 +304,7 @@
 - id: shemoikhviet
   ka: შემოიხვიეთ
   en: wrap round yourself (polite)
-  usage: The შემო- means "around", and the part of the body takes -ზე, as in წელზე (round the waist). You may hear it when handed a wrap skirt at a church door.
+  usage: Here შემო- means "around", and the part of the body takes -ზე, as in წელზე (round the waist). You may hear it when handed a wrap skirt at a church door.
 - id: shorti
   ka: შორტი
   en: shorts

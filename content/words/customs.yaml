@@ -41,7 +41,7 @@
 - id: atskhonos
   ka: აცხონოს
   en: may (God) rest their soul
-  usage: ღმერთმა აცხონოს is said whenever someone who has died is mentioned, and in answer to the toast to the departed.
+  usage: ღმერთმა აცხონოს is often said when someone who has died is mentioned, and in answer to the toast to the departed.
 - id: baraka
   ka: ბარაქა
   en: plenty, abundance
@@ -137,7 +137,7 @@
 - id: giorgoba
   ka: გიორგობა
   en: St George's Day
-  usage: Celebrated on 23 November and again on 6 May. The ending -ობა makes a feast day out of a name.
+  usage: Celebrated on 23 November and again on 6 May. Here -ობა makes a feast day out of the name გიორგი.
   forms:
     გიორგობაა: it's St George's Day
     გიორგობას: St George's Day (in a greeting)
@@ -150,7 +150,7 @@
 - id: gtsams
   ka: გწამს
   en: you believe in (familiar)
-  usage: For faith, with what you believe in ending in -ის, as in ღმერთის. Believing what someone says is გჯერა.
+  usage: For faith, with what you believe in often ending in -ის, as in ღმერთის. Believing what someone says is გჯერა.
 - id: gtsqalobdet
   ka: გწყალობდეთ
   en: may (God) be good to you

@@ -209,7 +209,7 @@
 - id: toniki
   ka: ტონიკი
   en: tonic
-  usage: A gin and tonic is ordered as gin "with tonic", using -ით rather than და.
+  usage: A gin and tonic can be ordered as gin "with tonic", ტონიკით.
   forms:
     ტონიკით: with tonic
 - id: ualkoholo

@@ -111,7 +111,7 @@
 - id: viziareb
   ka: ვიზიარებ
   en: I share; my condolences
-  usage: Said alone to the bereaved, it is short for "I share your grief". The verb also shares opinions and internet connections.
+  usage: Said alone to the bereaved, it is short for "I share your grief". It is also said of sharing an opinion, while გამიზიარებთ asks someone to share something with you.
   forms:
     გამიზიარებთ: you will share with me (polite)
 - id: vitsi

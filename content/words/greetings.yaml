@@ -29,7 +29,7 @@
 - id: batono
   ka: ბატონო
   en: sir; Mr; pardon?
-  usage: Goes with a man's first name, not his surname. Said as a question, it asks someone to repeat themselves.
+  usage: Usually goes with a man's first name rather than his surname. Said as a question, it asks someone to repeat themselves.
 - id: bodishi
   ka: ბოდიში
   en: sorry; apology
@@ -39,7 +39,7 @@
 - id: gaitsanit
   ka: გაიცანით
   en: meet; you met (polite)
-  usage: Only for getting to know someone for the first time, and so the word that opens an introduction. Meeting up with a friend is შეხვედრა.
+  usage: For getting to know someone or something, and so the word that opens an introduction. Meeting up with a friend is შეხვედრა.
   forms:
     გაგიცანით: I met you (polite)
     გავიცანით: we met

@@ -30,24 +30,24 @@
 - id: amogitant
   ka: ამოგიტანთ
   en: I'll bring up to you
-  usage: ამო- means up towards the speaker or the listener, so it is what reception says about things for your room.
+  usage: Here ამო- means up towards the speaker or the listener, so it is what reception says about things for your room.
 - id: amovigheb
   ka: ამოვიღებ
   en: I'll take out
-  usage: The ამო- means "up and out", as from a bag or a pocket. Dentists use the same verb for pulling a tooth.
+  usage: Here ამო- means "up and out", as from a bag or a pocket. Dentists use the same verb for pulling a tooth.
   forms:
     ამოღება: taking out
     ამოვიღოთ: (must) we take out
 - id: astsiet
   ka: ასწიეთ
   en: lift, raise (polite)
-  usage: The ა- means upwards. Winding a car window down again is ჩამოსწიეთ.
+  usage: Here ა- means upwards. Winding a car window down again is ჩამოსწიეთ.
   forms:
     აწევაში: in, with lifting
 - id: atana
   ka: ატანა
   en: carrying up
-  usage: ა- marks upward movement. The word also means putting up with something.
+  usage: Here ა- marks upward movement. The word also means putting up with something.
   forms:
     ატანაში: with carrying up
 - id: akhadet
@@ -115,7 +115,7 @@
 - id: gadmoitanot
   ka: გადმოიტანოთ
   en: (that) you move over
-  usage: გადმო- is across and towards the speaker. Moving something away to another place or date is გადაიტანოთ.
+  usage: Here გადმო- means across and towards the speaker. Moving something away to another place or date is გადაიტანოთ.
 - id: gavaketeb
   ka: გავაკეთებ
   en: I'll do, make
@@ -448,11 +448,11 @@
 - id: miitan
   ka: მიიტან
   en: you'll take there (familiar)
-  usage: მი- points away from the speaker. გულთან ახლოს ნუ მიიტან is literally "don't carry it close to your heart".
+  usage: Here მი- points away from the speaker. გულთან ახლოს ნუ მიიტან is literally "don't carry it close to your heart".
 - id: mistsemt
   ka: მისცემთ
   en: you'll give someone (polite)
-  usage: Giving to him, her or them begins with მი-, while giving to me or you begins with მო-. After ნუ it means "don't give".
+  usage: Here მი- points to a third person, while "you'll give me" is მომცემთ. ნუ მისცემთ means "don't give".
   forms:
     მივცე: (may, should) I give him or her
     მისცეთ: give him or her (polite, after არ or აღარ)
@@ -523,7 +523,7 @@
 - id: mokachet
   ka: მოქაჩეთ
   en: pull (polite)
-  usage: The მო- means towards yourself. It suggests a firm tug on a rope, a rein or a handle.
+  usage: Here მო- means towards yourself. It suggests a firm tug on a rope, a rein or a handle.
 - id: mokhsna
   ka: მოხსნა
   en: removing; lifting
@@ -599,7 +599,7 @@
 - id: shemovitan
   ka: შემოვიტან
   en: I'll bring in
-  usage: შემო- is inwards to where the speaker is. Carrying something into another room is შევიტან.
+  usage: Here შემო- means inwards, to where the speaker or the listener is. Carrying something into another room is შევიტან.
 - id: chaagdet
   ka: ჩააგდეთ
   en: drop it in (polite)
@@ -646,7 +646,7 @@
 - id: chamogitanet
   ka: ჩამოგიტანეთ
   en: I brought you (from afar)
-  usage: ჩამო- shows that the thing came from another town or country. The present, ჩამოგაქვთ, shares its root with გაქვთ (you have).
+  usage: Here ჩამო- shows that the thing came from another town or country. The present, as in ჩამოგაქვთ (you bring), shares its root with გაქვთ (you have).
   forms:
     ჩამოვიტანოთ: (that) we bring from elsewhere
     ჩამოტანა: shipping, bringing from abroad
@@ -670,4 +670,4 @@
 - id: tsamovigho
   ka: წამოვიღო
   en: shall I bring along
-  usage: The წამო- means setting off towards the listener with something. For bringing a person, say წამოვიყვანო.
+  usage: Here წამო- means setting off towards the listener with something. For bringing a person, say წამოვიყვანო.

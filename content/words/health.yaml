@@ -744,7 +744,7 @@
 - id: chamomitqda
   ka: ჩამომიტყდა
   en: chipped (something of mine)
-  usage: ჩამო- shows that a piece came away from the edge. The tooth is the subject of the sentence.
+  usage: Here ჩამო- shows that a piece came away from the edge. The tooth is the subject of the sentence.
 - id: chasakhva
   ka: ჩასახვა
   en: conception
