@@ -5,7 +5,7 @@
 - id: avalageb
   ka: ავალაგებ
   en: I'll clear away
-  usage: The prefix ა-, "up", is for taking things off a table. With და- the verb means tidying.
+  usage: Here ა- gives the sense of taking things off a table. With და- the verb means tidying.
   forms:
     ავალაგო: (that) I clear away
     ალაგებაში: in, with clearing away
@@ -122,7 +122,7 @@
 - id: damicherit
   ka: დამიჭერით
   en: cut up for me (polite)
-  usage: The და- means into several pieces. The number of pieces takes -ად, as in ოთხად (into four).
+  usage: Here და- means into several pieces. The number of pieces takes -ად, as in ოთხად (into four).
   forms:
     დაჭერი: chop, cut up (familiar)
     დავჭრა: shall I slice
@@ -307,7 +307,7 @@
 - id: momicherit
   ka: მომიჭერით
   en: cut off for me (polite)
-  usage: The მო- means cutting one piece away from the whole, as with cheese at a market.
+  usage: Here მო- means cutting one piece away from the whole, as with cheese at a market.
   forms:
     მოჭერით: cut it off (polite)
     მოგიჭრათ: shall I cut off for you
@@ -501,7 +501,7 @@
 - id: sheuriet
   ka: შეურიეთ
   en: mix in (polite)
-  usage: შე- gives the sense of "into", for blending one thing with another. Plain stirring is მოურიეთ.
+  usage: Here შე- gives the sense of "into", for blending one thing with another. Plain stirring is მოურიეთ.
 - id: shetsvit
   ka: შეწვით
   en: fry, grill it (polite)
@@ -553,7 +553,7 @@
 - id: halali
   ka: ჰალალი
   en: halal
-  usage: Keep the ჰ, because the everyday word ალალი means honest or sincere. Restaurant signs often leave off the last ი.
+  usage: Keep the ჰ, because the everyday word ალალი means honest or sincere. To ask about the meat, say ხორცი ჰალალია?
   forms:
     ჰალალ: halal (before a noun)
     ჰალალია: it's halal

@@ -103,7 +103,7 @@
 - id: gatsuravt
   ka: გაცურავთ
   en: you'll swim out (polite)
-  usage: The გა- means away from the shore. After ნუ it becomes a warning not to.
+  usage: Here გა- means away from the shore. After ნუ it becomes a warning not to.
 - id: gidi
   ka: გიდი
   en: guide
@@ -396,7 +396,7 @@
 - id: ragbi
   ka: რაგბი
   en: rugby
-  usage: One of Georgia's best-loved sports. Its last ი never drops, so რაგბის is both the object and "of rugby".
+  usage: One of Georgia's best-loved sports. In the standard language its last ი stays, so რაგბის is both the object and "of rugby".
   forms:
     რაგბის: of rugby; rugby (as the object)
 - id: raptingi
@@ -454,7 +454,7 @@
 - id: sadzile-tomara
   ka: საძილე ტომარა
   en: sleeping bag
-  usage: The first word comes from ძილი, sleep. The bag here is a sack, never a ჩანთა.
+  usage: The first word comes from ძილი, sleep. The second is the ordinary word for a sack.
 - id: sektori
   ka: სექტორი
   en: section, sector
@@ -628,7 +628,7 @@
 - id: tsavage
   ka: წავაგე
   en: I lost (a game)
-  usage: For games and bets only. Losing a thing is დავკარგე.
+  usage: Also for a bet, a court case or an election. Losing a thing is დავკარგე.
 - id: tsarmodgena
   ka: წარმოდგენა
   en: performance

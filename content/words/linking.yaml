@@ -61,7 +61,7 @@
 - id: tu-or
   ka: თუ
   en: or (in questions)
-  usage: Asks someone to choose between two things. In a statement, "or" is ან.
+  usage: Asks someone to choose between two things. In a statement, "or" is usually ან.
 - id: ise
   ka: ისე
   en: so, that way

@@ -35,7 +35,7 @@
 - id: banki
   ka: ბანკი
   en: bank
-  usage: Only the kind that holds money. The bank of a river is ნაპირი.
+  usage: Use ბანკში for both "at the bank" and "to the bank". The bank of a river is ნაპირი.
   forms:
     ბანკთან: by the bank
     ბანკის: of the bank
@@ -115,7 +115,7 @@
 - id: gaviqot
   ka: გავიყოთ
   en: let's split, share
-  usage: The -ი- shows that you divide it among yourselves. It works for a bill, a fare or a dish.
+  usage: Here -ი- shows that you divide it among yourselves. It works for a bill, a fare or a dish.
   forms:
     გავიყოფთ: we'll share
 - id: gamitarebt

@@ -1,7 +1,7 @@
 - id: adit
   ka: ადით
   en: go up (polite)
-  usage: "The opening ა- means upwards, away from the speaker. What you climb usually takes -ზე: კიბეზე ადით."
+  usage: "Here ა- means upwards, away from the speaker. What you climb usually takes -ზე: კიბეზე ადით."
   forms:
     ავა: it will get up there
     ადის: it goes up
@@ -22,7 +22,7 @@
 - id: amodit
   ka: ამოდით
   en: come up; come out (polite)
-  usage: The opening ამო- means up towards the speaker. The same verb is used of a stain coming out, or bread coming out of a clay oven.
+  usage: Here ამო- means up towards the speaker. The same verb is used of a stain coming out, or bread coming out of a clay oven.
   forms:
     ამოვა: it will come out, come up
     ამოვიდე: (that) I come up
@@ -42,7 +42,7 @@
 - id: gadadit
   ka: გადადით
   en: cross; go across (polite)
-  usage: The opening გადა- means "over", and what you cross takes -ზე. The same verb covers moving house and changing rooms or metro lines.
+  usage: Here გადა- means "over", and what you cross takes -ზე. The same verb covers moving house and changing rooms or metro lines.
   forms:
     გადავიდე: (that) I cross, move over
     გადავიდეთ: (that) we cross
@@ -301,7 +301,7 @@
 - id: modi
   ka: მოდი
   en: come; come on (familiar)
-  usage: The opening მო- means towards the speaker or listener. Before a "we" verb, მოდი and მოდით mean "let's".
+  usage: Here მო- means towards the speaker or listener. Before a "we" verb, მოდი and მოდით mean "let's".
   forms:
     მოდით: come; come on (polite or plural)
     მოდის: is coming; comes
@@ -353,7 +353,7 @@
 - id: shedis
   ka: შედის
   en: goes in; is included
-  usage: The შე- means "into", and the place takes -ში. The verb also covers logging in, what a price includes (ფასში) and what goes into a dish.
+  usage: Here შე- means "into", and the place takes -ში. The verb also covers logging in, what a price includes (ფასში) and what goes into a dish.
   forms:
     შესვლა: entry; going in
     შევიდე: (that) I go in
@@ -429,7 +429,7 @@
 - id: tsavidet
   ka: წავიდეთ
   en: let's go
-  usage: The opening წა- stresses leaving or setting off; the present tense is მივდივართ. The past წავედი is also said at the moment of leaving, like "I'm off".
+  usage: Here წა- stresses leaving or setting off; the present tense is მივდივართ. The past წავედი is also said at the moment of leaving, like "I'm off".
   forms:
     წავიდე: (that) I go
     წავიდა: it went; it's gone off

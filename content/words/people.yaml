@@ -95,7 +95,7 @@
 - id: gankortsinebuli
   ka: განქორწინებული
   en: divorced
-  usage: The გან- undoes ქორწინება (marriage). In conversation people also say გაშორებული (separated).
+  usage: Here გან- undoes ქორწინება (marriage). In conversation people also say გაშორებული (separated).
 - id: gachena
   ka: გაჩენა
   en: having a baby, giving birth
@@ -204,7 +204,7 @@
 - id: devnili
   ka: დევნილი
   en: displaced person
-  usage: Literally "driven out". In Georgia it refers to those who lost their homes in Abkhazia or the Tskhinvali region.
+  usage: Literally "persecuted". In Georgia it usually refers to those who lost their homes in Abkhazia or the Tskhinvali region.
   forms:
     დევნილები: displaced people
 - id: deida
@@ -295,7 +295,7 @@
 - id: mamachemi
   ka: მამაჩემი
   en: my father
-  usage: For close relatives, ჩემი (my) joins on at the end. Your father is მამაშენი.
+  usage: Here ჩემი (my) joins on at the end, as it does in დედაჩემი (my mother). Your father is მამაშენი.
 - id: mamida
   ka: მამიდა
   en: aunt (father's sister)
