@@ -111,7 +111,7 @@
 - id: tkhili
   ka: თხილი
   en: hazelnut
-  usage: Never nuts in general, so name walnuts separately as ნიგოზი. A peanut is მიწის თხილი, "earth hazelnut".
+  usage: Do not rely on it for nuts in general, and name walnuts separately as ნიგოზი. A peanut is მიწის თხილი, "earth hazelnut".
   forms:
     თხილზე: to hazelnuts (after მიწის, peanuts)
     თხილის: of hazelnut (after მიწის, peanut)

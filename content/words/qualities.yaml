@@ -532,7 +532,7 @@
 - id: tskheli
   ka: ცხელი
   en: hot
-  usage: Only for temperature, never for spice, which is ცხარე. A helpline is ცხელი ხაზი, a hot line.
+  usage: Of food it describes the temperature, while spicy is ცხარე. A helpline is ცხელი ხაზი, a hot line.
   forms:
     ცხელ: hot (before a noun in -ს, -ში, -ზე or -თან)
     ცხელია: it's hot

@@ -15,7 +15,7 @@
 - id: amogiqvant
   ka: ამოგიყვანთ
   en: I'll pull you out
-  usage: The ამო- means up towards the speaker, as out of a ditch. It works for a stuck car as well as a person.
+  usage: Here ამო- means up and out, as from a ditch. The verb works for a stuck car as well as a person.
 - id: brigada
   ka: ბრიგადა
   en: crew; squad
@@ -27,7 +27,7 @@
 - id: gadavarda
   ka: გადავარდა
   en: fell off, fell over
-  usage: გადა- shows a fall over an edge, and the place takes -დან. For someone who simply fell down, say დაეცა.
+  usage: Here გადა- shows a fall over an edge, and the place fallen from takes -დან. For someone who simply fell down, say დაეცა.
 - id: gadarchena
   ka: გადარჩენა
   en: saving; survival
@@ -80,7 +80,7 @@
 - id: dameskhnen
   ka: დამესხნენ
   en: they attacked me (with თავს)
-  usage: "Needs თავს in front to have this meaning. The noun joins the two parts: თავდასხმა, an attack."
+  usage: "Usually comes straight after თავს, a form of თავი (head). The noun joins the two parts: თავდასხმა, an attack."
 - id: damekhmaret
   ka: დამეხმარეთ
   en: help me (polite)
@@ -312,7 +312,7 @@
 - id: chaberet
   ka: ჩაბერეთ
   en: blow into it (polite)
-  usage: What you hear at a breath test. The opening ჩა- means "down into".
+  usage: What you hear at a breath test. Here ჩა- means "into".
 - id: chavrchit
   ka: ჩავრჩით
   en: we got stranded

@@ -27,7 +27,7 @@
 - id: amomibechdet
   ka: ამომიბეჭდეთ
   en: print it for me (polite)
-  usage: The opening ამო- matches the "out" of "print out", and -მი- means "for me". With და- the verb is plain "print".
+  usage: Here ამო- matches the "out" of "print out", and -მი- means "for me". With და- the verb is plain "print".
   forms:
     დაბეჭდეთ: print it (polite)
     დავბეჭდო: shall I print
@@ -77,7 +77,7 @@
 - id: gadmogirekavt
   ka: გადმოგირეკავთ
   en: I'll call you back
-  usage: The opening გადმო- suggests a returned call, where დაგირეკავთ is simply "I'll call you". Drop the final თ for a friend.
+  usage: Here გადმო- suggests a returned call, where დაგირეკავთ is simply "I'll call you". Drop the final თ for a friend.
 - id: gaitisha
   ka: გაითიშა
   en: it got cut off
@@ -453,7 +453,7 @@
 - id: chartet
   ka: ჩართეთ
   en: switch on (polite)
-  usage: For appliances, heating and services. The opening ჩა- carries the sense of "on"; გამორთეთ is the opposite.
+  usage: For appliances, heating and services. Here ჩა- carries the sense of "on"; გამორთეთ is the opposite.
   forms:
     ჩართავთ: you'll switch on, connect
     ირთვება: it switches on

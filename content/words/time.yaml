@@ -98,7 +98,7 @@
 - id: gushindeli
   ka: გუშინდელი
   en: yesterday's
-  usage: The ending -დელი makes adjectives from time words. At a bakery you would rather hear დღევანდელი (today's).
+  usage: Here -დელი turns გუშინ (yesterday) into an adjective. At a bakery you would rather hear დღევანდელი (today's).
 - id: gushintsin
   ka: გუშინწინ
   en: day before yesterday
@@ -172,7 +172,7 @@
 - id: dro
   ka: დრო
   en: time
-  usage: Not used for asking the time, which needs საათი. After a noun in -ის, დროს means "during".
+  usage: The usual way to ask the time uses საათი instead. After a noun in -ის, დროს means "during".
   forms:
     დროა: it's time
     დროს: at the time; during

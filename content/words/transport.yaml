@@ -85,7 +85,7 @@
 - id: bileti
   ka: ბილეთი
   en: ticket
-  usage: 'The destination takes -მდე, "as far as": ბილეთი ბათუმამდე. After a number it stays singular, as in ორი ბილეთი.'
+  usage: 'Name the destination with -მდე, "as far as": ბილეთი ბათუმამდე. After a number it stays singular, as in ორი ბილეთი.'
   forms:
     ბილეთები: tickets
     ბილეთის: of the ticket
@@ -133,7 +133,7 @@
 - id: gadagviqvant
   ka: გადაგვიყვანთ
   en: you'll take us across (polite)
-  usage: The გადა- means over a river or a pass, or from one place to another. The verb is also used for transferring a patient or a car.
+  usage: Here გადა- means over a river or a pass, or from one place to another. The verb is also used for transferring a patient or a car.
   forms:
     გადაიყვანეს: they moved it; it was taken
 - id: gadavjde
@@ -421,7 +421,7 @@
 - id: mdzgholi
   ka: მძღოლი
   en: driver
-  usage: The three opening consonants run together with no vowel, so the word has two syllables. In a minibus, fares are often handed forward to the driver.
+  usage: The three opening consonants run together with no vowel, so the word has two syllables. A taxi driver is ტაქსის მძღოლი.
   forms:
     მძღოლის: of a driver
     მძღოლს: the driver (as the object); to the driver
@@ -507,7 +507,7 @@
 - id: sadguri
   ka: სადგური
   en: station
-  usage: Takes -ზე for "at" and "to". Alone it suggests the railway or metro; a bus station is ავტოსადგური.
+  usage: Both სადგურზე and სადგურში are used for "at" or "to" the station. Alone it suggests the railway or metro; a bus station is ავტოსადგური.
   forms:
     სადგურამდე: as far as the station
     სადგურზე: to, at the station

@@ -11,7 +11,7 @@
 - id: gadatsmindet
   ka: გადაწმინდეთ
   en: wipe (polite)
-  usage: The გადა- means across, so it is a wipe over a surface such as a table.
+  usage: Here გადა- means across, so it is a wipe over a surface such as a table.
 - id: gavpino
   ka: გავფინო
   en: (may I) hang out
@@ -216,7 +216,7 @@
 - id: shemistsoret
   ka: შემისწორეთ
   en: tidy up for me (polite)
-  usage: შე- makes the change a slight one. At the barber's it asks for a neater shape with little taken off.
+  usage: Built on სწორი (straight, even). At the barber's it asks for a neater shape with little taken off.
 - id: shechra
   ka: შეჭრა
   en: cutting (hair)
