@@ -58,7 +58,7 @@ function measureFit(page: Page, area: { width: number; height: number }) {
       const probe = document.body.appendChild(document.createElement("div"));
       probe.style.cssText = `position: absolute; width: ${width + tolerance}px; font: ${parseFloat(fontSize) + step}px/1.4 ${fontFamily}`;
       probe.textContent = text.replaceAll("-", "-\u2060");
-      const isInside = probe.scrollWidth <= width + tolerance && probe.offsetHeight <= height;
+      const isInside = probe.scrollWidth <= width + tolerance && probe.getBoundingClientRect().height <= height;
       probe.remove();
       return isInside;
     });

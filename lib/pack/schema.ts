@@ -109,7 +109,6 @@ export type TimeSpan = z.infer<typeof timeSpanSchema>;
 export type Token = z.infer<typeof tokenSchema>;
 export type Phrase = z.infer<typeof phraseSchema>;
 export type Word = z.infer<typeof wordSchema>;
-export type DictTopic = z.infer<typeof dictTopicSchema>;
 export type Pattern = z.infer<typeof patternSchema>;
 export type ArchiveEntry = z.infer<typeof archiveEntrySchema>;
 export type ContentVersion = z.infer<typeof contentVersionSchema>;

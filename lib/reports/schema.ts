@@ -1,6 +1,6 @@
 import * as z from "zod/mini";
 
-export const MIN_COMMENT_LENGTH = 5;
+const MIN_COMMENT_LENGTH = 5;
 export const MAX_COMMENT_LENGTH = 500;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;

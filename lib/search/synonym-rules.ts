@@ -77,7 +77,7 @@ export const SYNONYM_RULES = [
   "package => parcel",
   "utilities => bills",
   // Food
-  "nut => walnut",
+
   "dumpling => khinkali",
   "eggplant => aubergine",
   "cilantro => coriander",

@@ -18,7 +18,7 @@ export interface FittedText {
 }
 
 /** Wraps the tokens at `fontSize` without breaking any. Returns `null` if they overflow `area`. */
-export function wrapTokens({ tokenWidths, spaceWidth }: TextMetrics, fontSize: number, area: Size): number[][] | null {
+function wrapTokens({ tokenWidths, spaceWidth }: TextMetrics, fontSize: number, area: Size): number[][] | null {
   const maxLineWidth = area.width / fontSize;
   const lines: number[][] = [];
   let lineWidth = 0;

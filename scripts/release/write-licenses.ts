@@ -55,7 +55,10 @@ async function readPackageLicense(packageDirectory: string): Promise<LicenseEntr
   if (!resolvedPackage || resolvedPackage.licenses.length === 0) {
     throw new Error(`${name} has no licence text. Add it to PARENT_LICENSE_FILES.`);
   }
-  return { name, license: resolvedPackage.licenseExpression, texts: resolvedPackage.licenses.map(({ text }) => text) };
+  const fileLicenses = resolvedPackage.licenses.filter(({ source }) => source !== "readme");
+  // A README's licence section only refers to the licence file, where there is one.
+  const licenses = fileLicenses.length > 0 ? fileLicenses : resolvedPackage.licenses;
+  return { name, license: resolvedPackage.licenseExpression, texts: licenses.map(({ text }) => text) };
 }
 
 /** Joins the lines of each paragraph, so that a phone can wrap them at its own width. */

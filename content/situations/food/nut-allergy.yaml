@@ -19,7 +19,7 @@ phrases:
     ka: ჩემთვის კაკალი არანაირი სახით არ შეიძლება.
     note: კაკალი is the whole walnut or the tree. Listen for both კაკალი and ნიგოზი.
   - id: nut-allergy-28
-    en: I'm allergic to walnuts, hazelnuts, almonds and other nuts.
+    en: "I'm allergic to nuts: walnuts, hazelnuts, almonds and others."
     ka: ნიგოზზე, თხილზე, ნუშზე და სხვა თხილეულზე ალერგია მაქვს.
     senses: { და: da-and }
     note: A cook may think only of the three named. Name peanuts, pistachios and cashews separately.

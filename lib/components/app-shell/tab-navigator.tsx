@@ -1,4 +1,4 @@
-import { TabList, Tabs, TabSlot, TabTrigger, type TabTriggerSlotProps } from "expo-router/ui";
+import { TabList, Tabs, TabSlot, TabTrigger, useTabTrigger } from "expo-router/ui";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -36,16 +36,13 @@ export function TabNavigator(): ReactElement {
   );
 }
 
-function TabButton({
-  label,
-  icon,
-  isFocused,
-  onPress,
-}: TabTriggerSlotProps & { label: string; icon: IconName }): ReactElement {
+function TabButton({ label, icon }: { label: string; icon: IconName }): ReactElement {
+  const { trigger, switchTab } = useTabTrigger({ name: label });
+  const isFocused = trigger?.isFocused;
   const { colors } = useTheme();
   const color = isFocused ? "accent" : "secondaryText";
   return (
-    <Touchable role="tab" aria-selected={isFocused} onPress={onPress} style={styles.tab}>
+    <Touchable role="tab" aria-selected={isFocused} onPress={() => switchTab(label, {})} style={styles.tab}>
       <View style={[styles.indicator, { backgroundColor: isFocused ? colors.accentSurface : colors.card }]}>
         <Icon name={icon} color={color} />
       </View>

@@ -2,7 +2,7 @@ import { useKeepAwake } from "expo-keep-awake";
 import { NavigationBar } from "expo-navigation-bar";
 import { useIsFocused, useNavigation } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -27,6 +27,7 @@ export function ShowScreen({ phrase }: { phrase: Phrase }): ReactElement {
   const { textArea, footerHeight } = getShowLayout(useSafeAreaSize());
   const [isFlipped, setIsFlipped] = useState(false);
   const [isSwiping, setIsSwiping] = useState(false);
+  const hasPressedInRef = useRef(false);
   usePreloadedClip(phrase);
 
   function closeShow(): void {
@@ -35,8 +36,19 @@ export function ShowScreen({ phrase }: { phrase: Phrase }): ReactElement {
     }
   }
 
-  // Lifting the finger after a short swipe is also reported as a press.
-  const handlePress = isSwiping ? undefined : closeShow;
+  // Lifting the finger after a short swipe, or after the long press that opened this screen, can also be a press.
+  const tapProps = {
+    onPressIn(): void {
+      hasPressedInRef.current = true;
+    },
+    onPress(): void {
+      if (hasPressedInRef.current && !isSwiping) {
+        closeShow();
+      }
+    },
+    accessibilityActions: [{ name: "activate" }],
+    onAccessibilityAction: closeShow,
+  };
   return (
     <SwipeDownView backgroundColor={colors.showBackground} onSwipingChange={setIsSwiping} onDismiss={closeShow}>
       {isFocused && <FullScreenMode onDismiss={closeShow} />}
@@ -45,14 +57,14 @@ export function ShowScreen({ phrase }: { phrase: Phrase }): ReactElement {
           role="button"
           accessibilityLanguage="ka"
           accessibilityHint="Closes full screen"
-          onPress={handlePress}
+          {...tapProps}
           style={[styles.textArea, isFlipped && styles.flipped]}
         >
           <FittedPhrase phrase={phrase} area={textArea} />
         </Pressable>
         <View style={[styles.footer, { height: footerHeight }]}>
           <SpeakerButton item={phrase} idleVariant="quiet" />
-          <Pressable tabIndex={-1} onPress={handlePress} style={styles.translation}>
+          <Pressable tabIndex={-1} {...tapProps} style={styles.translation}>
             <AppText color="showText" allowFontScaling={false} isCentered>
               {phrase.english}
             </AppText>
