@@ -659,7 +659,7 @@
 - id: tsirva
   ka: წირვა
   en: liturgy; church service
-  usage: The main Orthodox service, with communion, through which people stand. Other services are called ლოცვა (prayer).
+  usage: The main Orthodox service, with communion, through which people stand. The evening service is usually called ლოცვა (prayer).
   forms:
     წირვაზე: to, at the liturgy
 - id: tsminda

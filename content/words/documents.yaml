@@ -402,7 +402,7 @@
   usage: Both the service and the building. Email is ელექტრონული ფოსტა.
 - id: purtseli
   ka: ფურცელი
-  en: sheet (of paper); onion skin
+  en: sheet (of paper); petal; skin (of an onion)
   usage: Most often a sheet of paper, but also a petal or the papery skin of an onion. Drops its ე in the plural, ფურცლები.
   forms:
     ფურცლებით: with the skins (of onions)

@@ -177,7 +177,7 @@
 - id: davbrundebi
   ka: დავბრუნდები
   en: I'll come back
-  usage: Only for returning yourself. "I'll return it" is დავაბრუნებ.
+  usage: For coming back, not giving back. "I'll return it" is დავაბრუნებ.
   forms:
     დაბრუნდეთ: (that) you go back
     დაბრუნებულიყვნენ: may they come back

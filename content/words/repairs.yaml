@@ -240,7 +240,7 @@
 - id: sheketeba
   ka: შეკეთება
   en: repair, to fix
-  usage: Before შეკეთება the broken thing is in its "of" form, მაცივრის შეკეთება, but say მაცივარს შეაკეთებთ and მაცივარი შეაკეთოთ. Doing up a flat is რემონტი.
+  usage: The broken thing takes its "of" form, as in მაცივრის შეკეთება. Doing up a flat is რემონტი.
   forms:
     შეაკეთებთ: you'll fix (polite)
     შეაკეთოთ: (that) you fix (polite)

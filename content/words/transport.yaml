@@ -530,7 +530,7 @@
   usage: Short for სატვირთო მანქანა, from ტვირთი, a load.
 - id: sakare
   ka: საქარე
-  en: wind (in "windscreen")
+  en: for the wind (in "windscreen")
   usage: From ქარი (wind), and met almost only in საქარე მინა, literally "glass for the wind".
 - id: satsobi
   ka: საცობი

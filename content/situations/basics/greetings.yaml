@@ -19,7 +19,7 @@ phrases:
     en: Hello to you too.
     ka: გაგიმარჯოს.
     register: familiar
-    note: Only ever a reply, literally "victory to you". To a stranger or an elder, say გამარჯობა back.
+    note: The reply to გამარჯობა, literally "victory to you"; at the table it means "here's to you". To a stranger or an elder, say გაგიმარჯოთ or just გამარჯობა.
   - id: greetings-05
     en: Hello, everyone.
     ka: ყველას მოგესალმებით.

@@ -34,7 +34,7 @@ phrases:
     ka: დავეცი და თავი დავარტყი.
     senses: { და: da-and }
   - id: injuries-08
-    en: I can't move my arm.
+    en: I can't move my arm (or hand).
     ka: ხელს ვერ ვამოძრავებ.
   - id: injuries-09
     en: Bring me some ice.

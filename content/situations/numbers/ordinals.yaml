@@ -52,7 +52,7 @@ phrases:
   - id: ordinals-16
     en: Twice
     ka: ორჯერ
-    note: From two upwards, drop the number's final ი and add ჯერ.
+    note: From two upwards, add ჯერ and drop a final ი (სამჯერ, but რვაჯერ).
   - id: ordinals-17
     en: Three times
     ka: სამჯერ

@@ -20,7 +20,7 @@ phrases:
     ka: შორტით ვერ შეხვალთ.
     speaker: them
   - id: churches-06
-    en: May I take a skirt?
+    en: May I borrow a skirt?
     ka: შეიძლება ქვედაბოლო ავიღო?
   - id: churches-07
     en: Wrap this round your waist.

@@ -92,7 +92,7 @@ phrases:
     en: To getting to know each other!
     ka: ჩვენს გაცნობას გაუმარჯოს!
   - id: toasts-first-24
-    en: To this day!
+    en: Here's to today!
     ka: დღევანდელ დღეს გაუმარჯოს!
     senses: { დღეს: dghe }
   - id: toasts-first-25
