@@ -106,3 +106,13 @@ for (const topic of phrasebook.pack.topics) {
     }
   });
 }
+
+test("All words mounts few rows while another screen covers it", async ({ page }) => {
+  await page.goto("/words");
+  await page
+    .getByTestId(/^word-row-/)
+    .first()
+    .click();
+  await getButton(page, "Buy Premium").hover();
+  expect(await page.getByTestId(/^word-row-/).count()).toBeLessThan(60);
+});

@@ -52,3 +52,11 @@ test("a phrase that the pack has withdrawn stays in Saved", async ({ page }) => 
   await savePhrases(page);
   await expect(getText(page, /^An update has withdrawn this phrase/)).toBeVisible();
 });
+
+test("one Undo restores removals made in quick succession", async ({ page }) => {
+  await savePhrases(page);
+  await getButton(page, `Remove from Saved: ${PHRASES[0].english}`).click();
+  await getButton(page, `Remove from Saved: ${PHRASES[2].english}`).click();
+  await getButton(page, "Undo").click();
+  await expect(page.getByTestId(/^phrase-row-/)).toContainText(NEWEST_FIRST);
+});

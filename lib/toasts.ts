@@ -1,7 +1,7 @@
 import { AccessibilityInfo, Keyboard } from "react-native";
 import Toast from "react-native-toast-message";
 
-const TOAST_DURATION_MS = 4000;
+export const TOAST_DURATION_MS = 4000;
 
 export interface ToastAction {
   label: string;

@@ -112,6 +112,10 @@
   ka: დაბლა
   en: down; low
   usage: Serves for both direction and position, including "downstairs". Its opposite is მაღლა.
+- id: dasavleti
+  ka: დასავლეთი
+  en: west
+  usage: Western Georgia is დასავლეთ საქართველო, without the final ი.
 - id: datanili
   ka: დატანილი
   en: marked (on a map)
@@ -235,6 +239,10 @@
   usage: "Follows a length of time ending in -ის: ათი წუთის სავალი. Add ფეხით or მანქანით to say how."
   forms:
     სავალია: it's (so long) away
+- id: samkhreti
+  ka: სამხრეთი
+  en: south
+  usage: '"To the south" and "in the south" are both სამხრეთით.'
 - id: sapirispiro
   ka: საპირისპირო
   en: opposite, contrary
@@ -284,6 +292,10 @@
   ka: შუა
   en: middle; between
   usage: Before a noun it picks out the middle one. "In the middle" is შუაში.
+- id: chrdiloeti
+  ka: ჩრდილოეთი
+  en: north
+  usage: Built on ჩრდილი (shade, shadow).
 - id: dziri
   ka: ძირი
   en: bottom; root; sole

@@ -285,6 +285,10 @@
   ka: სალათა
   en: salad
   usage: You will also see სალათი. Lettuce is სალათის ფურცლები, "salad leaves".
+- id: sakonlis-khortsi
+  ka: საქონლის ხორცი
+  en: beef
+  usage: Literally "cattle's meat". In a list of fillings, საქონლის alone is enough.
 - id: satsivi
   ka: საცივი
   en: satsivi (poultry in walnut sauce)
@@ -427,6 +431,10 @@
   ka: ღომი
   en: ghomi (maize porridge)
   usage: A staple of Samegrelo, eaten in place of bread. Slices of sulguni are pushed into it to melt.
+- id: ghoris-khortsi
+  ka: ღორის ხორცი
+  en: pork
+  usage: Literally "pig's meat". Mince is often a mix of pork and beef, so ask if you avoid it.
 - id: qveli
   ka: ყველი
   en: cheese
@@ -485,6 +493,10 @@
   ka: ძვლიანი
   en: on the bone; bony
   usage: From ძვალი (bone). A butcher calls boneless meat რბილი, "soft".
+- id: dzmari
+  ka: ძმარი
+  en: vinegar
+  usage: Drops its ა before -ის and -ით, as in ძმრით (with vinegar).
 - id: tsvniani
   ka: წვნიანი
   en: soup

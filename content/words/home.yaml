@@ -460,6 +460,10 @@
     სახლია: it's a house
     სახლის: of the house; homemade
     სახლში: at home; home, to the house
+- id: sakhuravi
+  ka: სახურავი
+  en: roof; lid
+  usage: From the same root as დახურვა (closing, covering).
 - id: seipi
   ka: სეიფი
   en: safe

@@ -398,6 +398,10 @@
   usage: The word for north, ჩრდილოეთი, is built on it, as the shady side.
   forms:
     ჩრდილში: in the shade
+- id: tsa
+  ka: ცა
+  en: sky
+  usage: '"In the sky" is ცაში or ცაზე. ცისფერი (light blue) is literally "sky colour".'
 - id: tsetskhli
   ka: ცეცხლი
   en: fire

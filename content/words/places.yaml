@@ -17,6 +17,10 @@
   usage: English "au" becomes ავ here, as it does in ავსტრია, Austria.
   forms:
     ავსტრალიიდან: from Australia
+- id: azerbaijani
+  ka: აზერბაიჯანი
+  en: Azerbaijan
+  usage: Georgia's neighbour to the south-east. Its capital is ბაქო (Baku).
 - id: ambrolauri
   ka: ამბროლაური
   en: Ambrolauri
@@ -129,6 +133,10 @@
   ka: დროშა
   en: flag
   usage: Georgia's has five red crosses on white, and has been the national flag since 2004.
+- id: espaneti
+  ka: ესპანეთი
+  en: Spain
+  usage: A Spaniard is ესპანელი, and the language is ესპანური.
 - id: espanuri
   ka: ესპანური
   en: Spanish
@@ -229,12 +237,24 @@
   forms:
     ინგლისურად: in English
     ინგლისურზე: to English (when switching)
+- id: indoeti
+  ka: ინდოეთი
+  en: India
+  usage: An Indian person is ინდოელი. "From India" is ინდოეთიდან.
 - id: irlandia
   ka: ირლანდია
   en: Ireland
   usage: One letter away from ისლანდია, Iceland, so roll the რ clearly. An Irish person is ირლანდიელი.
   forms:
     ირლანდიიდან: from Ireland
+- id: israeli
+  ka: ისრაელი
+  en: Israel
+  usage: This is the country, although it sounds like the English word "Israeli". "From Israel" is ისრაელიდან.
+- id: italia
+  ka: იტალია
+  en: Italy
+  usage: An Italian person is იტალიელი, and the language is იტალიური.
 - id: kanada
   ka: კანადა
   en: Canada
@@ -327,6 +347,10 @@
   usage: Singular in Georgian, and also the policy of a government or firm. A politician is a პოლიტიკოსი.
   forms:
     პოლიტიკაზე: about politics
+- id: poloneti
+  ka: პოლონეთი
+  en: Poland
+  usage: A Pole is პოლონელი, and the language is პოლონური.
 - id: racha
   ka: რაჭა
   en: Racha
@@ -409,6 +433,10 @@
   usage: The seaside village south of Batumi where the road crosses into Turkey.
   forms:
     სარფის: of Sarpi
+- id: saprangeti
+  ka: საფრანგეთი
+  en: France
+  usage: Built on ფრანგი (a French person), between სა- and -ეთი.
 - id: sakartvelo
   ka: საქართველო
   en: Georgia
@@ -469,6 +497,10 @@
   usage: Also the grounds of a hotel or park. ოკუპირებული ტერიტორია refers to Abkhazia or South Ossetia.
   forms:
     ტერიტორიაა: it's territory
+- id: ukraina
+  ka: უკრაინა
+  en: Ukraine
+  usage: A Ukrainian person is უკრაინელი, and the language is უკრაინული.
 - id: ureki
   ka: ურეკი
   en: Ureki
@@ -551,6 +583,10 @@
   usage: The town is officially სტეფანწმინდა, but drivers use both names. The mountain above it is მყინვარწვერი in Georgian.
   forms:
     ყაზბეგში: to, in Kazbegi
+- id: chineti
+  ka: ჩინეთი
+  en: China
+  usage: A Chinese person is ჩინელი, and the language is ჩინური.
 - id: khashuri
   ka: ხაშური
   en: Khashuri

@@ -20,6 +20,10 @@
     ბაღისაა: it's from the garden
     ბაღს: garden, orchard (as the object)
     ბაღში: in kindergarten; in the garden
+- id: biblioteka
+  ka: ბიბლიოთეკა
+  en: library
+  usage: Only for borrowing and reading. A bookshop is წიგნის მაღაზია.
 - id: gadasasvleli
   ka: გადასასვლელი
   en: crossing
@@ -70,6 +74,10 @@
   ka: ზებრა გადასასვლელი
   en: zebra crossing
   usage: Often shortened to ზებრა, which is also the animal. A pedestrian is ქვეითი.
+- id: kape
+  ka: კაფე
+  en: café
+  usage: As a loanword it keeps its final ე before every ending, as in კაფეში (in the café).
 - id: korpusi
   ka: კორპუსი
   en: block of flats

@@ -2,10 +2,13 @@ import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
 /** Calls `onDismiss` for Android's Back and for a browser's Escape. */
-export function useDismissKey(onDismiss: () => void): void {
+export function useDismissKey(onDismiss: () => void, isEnabled = true): void {
   const handleDismiss = useEffectEvent(onDismiss);
 
   useEffect(() => {
+    if (!isEnabled) {
+      return;
+    }
     if (Platform.OS === "web") {
       const handleKeyDown = ({ key }: KeyboardEvent): void => (key === "Escape" ? handleDismiss() : undefined);
       // A text input stops key events from bubbling, so the listener captures.
@@ -17,5 +20,5 @@ export function useDismissKey(onDismiss: () => void): void {
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

@@ -14,6 +14,9 @@ phrases:
     en: No sugar, please.
     ka: უშაქროდ, თუ შეიძლება.
     senses: { თუ: tu-if }
+  - id: cafe-25
+    en: Is there a café nearby?
+    ka: ახლოს კაფე არის?
   - id: cafe-04
     en: What kind of coffee would you like?
     ka: როგორი ყავა გნებავთ?

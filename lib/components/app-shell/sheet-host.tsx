@@ -11,7 +11,9 @@ export function SheetHost(): ReactNode {
   const request = useSheetStore(({ requests }) => requests.at(-1));
   const pathname = usePathname();
   // These sheets belong to the screen that opened them.
-  useEffect(() => closeSheets(["word", "report", "delete-download"]), [pathname]);
+  useEffect(() => {
+    return () => closeSheets(["word", "report", "delete-download"]);
+  }, [pathname]);
   return request && <RequestedSheet request={request} />;
 }
 

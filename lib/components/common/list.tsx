@@ -49,22 +49,30 @@ export function Grid<Item extends { id: string }>({ items, renderTile, header }:
   const fittingCount = Math.floor(rowWidth / (MIN_TILE_WIDTH * fontScale + ITEM_GAP));
   const columnCount = Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT);
   const tileWidth = rowWidth / columnCount - ITEM_GAP;
+  // FlatList's own `numColumns` cannot change without a remount, which would scroll to the top on rotation.
+  const rows = Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
+    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
   return (
     <List
-      // FlatList cannot change its column count.
-      key={columnCount}
-      data={items}
-      numColumns={columnCount}
+      data={rows}
       initialNumToRender={4}
       maxToRenderPerBatch={2}
-      columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
       ListHeaderComponent={header}
-      renderItem={({ item }) => <View style={{ width: tileWidth, flexShrink: 1 }}>{renderTile(item, tileWidth)}</View>}
+      renderItem={({ item: rowItems }) => (
+        <View style={styles.row}>
+          {rowItems.map((item) => (
+            <View key={item.id} style={{ width: tileWidth, flexShrink: 1 }}>
+              {renderTile(item, tileWidth)}
+            </View>
+          ))}
+        </View>
+      )}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: ITEM_GAP, paddingHorizontal: SCREEN_PADDING, paddingTop: 4, paddingBottom: SCREEN_PADDING },
-  row: { gap: ITEM_GAP },
+  row: { flexDirection: "row", gap: ITEM_GAP },
 });

@@ -3,15 +3,17 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  useBottomSheet,
 } from "@gorhom/bottom-sheet";
 import { Portal } from "@rn-primitives/portal";
 import { type ReactElement, type ReactNode, useId } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTheme } from "@/lib/contexts/theme-context";
 import { useDismissKey } from "@/lib/hooks/use-dismiss-key";
+import { useDoubleTapFilter } from "@/lib/hooks/use-double-tap-filter";
 import { closeSheet } from "@/lib/hooks/use-sheet-store";
 import { SCREEN_PADDING } from "@/lib/theme";
 
@@ -84,15 +86,20 @@ function SheetHandle(): ReactElement {
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  const { close } = useBottomSheet();
+  const handlePress = useDoubleTapFilter(() => close());
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
+      pressBehavior="none"
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-    />
+    >
+      <Pressable accessible={false} tabIndex={-1} onPress={handlePress} style={StyleSheet.absoluteFill} />
+    </BottomSheetBackdrop>
   );
 }
 

@@ -2,19 +2,23 @@ import type { ReactElement } from "react";
 import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { useTheme } from "@/lib/contexts/theme-context";
+import { useDoubleTapFilter } from "@/lib/hooks/use-double-tap-filter";
 import { MIN_TARGET_SIZE } from "@/lib/theme";
 
-export interface TouchableProps extends Omit<PressableProps, "style"> {
+export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: large enough for a thumb, with a ripple on Android and a fade elsewhere. */
-export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
   const { colors } = useTheme();
+  const handlePress = useDoubleTapFilter(onPress);
   return (
     <Pressable
       role="button"
       android_ripple={{ color: colors.ripple, foreground: true }}
+      onPress={handlePress}
       {...props}
       style={({ pressed }) => [
         styles.target,

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { getRequired } from "@/lib/collections";
 import { useRuntime } from "@/lib/contexts/runtime-context";
-import { useTheme } from "@/lib/contexts/theme-context";
 import { getWordForm } from "@/lib/georgian/tokens";
 import { useAccess } from "@/lib/hooks/use-access";
-import { useIsShortWindow } from "@/lib/hooks/use-is-short-window";
 import { usePhrasebook } from "@/lib/hooks/use-pack";
+import { useSetting } from "@/lib/hooks/use-setting";
 import type { Pattern, Phrase } from "@/lib/pack/schema";
+import { WIDE_LAYOUT_WIDTH } from "@/lib/theme";
 
 import { AppText } from "../common/app-text";
 import { GeorgianText } from "../common/georgian-text";
@@ -31,8 +31,8 @@ export function PatternScreen({
   initialPhraseId?: string;
 }): ReactElement {
   const { playback } = useRuntime();
-  const { colors } = useTheme();
-  const isShortWindow = useIsShortWindow();
+  const [firstSpeed] = useSetting("firstSpeed");
+  const isWide = useWindowDimensions().width >= WIDE_LAYOUT_WIDTH;
   const pattern = usePhrasebook().patternsById.get(patternId);
   const [selectedId, setSelectedId] = useState(initialPhraseId);
   const selectedFiller = pattern?.fillers.find(({ phraseId }) => phraseId === selectedId) ?? pattern?.fillers[0];
@@ -42,33 +42,36 @@ export function PatternScreen({
 
   function selectPhrase(phrase: Phrase): void {
     setSelectedId(phrase.id);
-    playback.send({ type: "TAP", item: phrase });
+    playback.send({ type: "PLAY", item: phrase, speed: firstSpeed });
   }
 
   return (
     <PhraseGuard phraseId={selectedFiller.phraseId}>
       {(phrase) => (
         <Screen title="Pattern" actions={<StarButton kind="phrase" item={phrase} />}>
-          <ScrollColumn stickyHeaderIndices={isShortWindow ? [] : [1]}>
-            <AppText variant="heading">{pattern.frameEnglish}</AppText>
-            <View style={{ backgroundColor: colors.background }}>
+          {/* The phrase scrolls apart from the fillers, so that each swap is in view. */}
+          <View style={[styles.panes, isWide && styles.widePanes]}>
+            <ScrollColumn style={isWide ? styles.pane : styles.topPane}>
+              <AppText variant="heading">{pattern.frameEnglish}</AppText>
               <PhraseTokens phrase={phrase} slotIndex={pattern.slotIndex} />
-            </View>
-            <AppText color="secondaryText">{phrase.english}</AppText>
-            <SectionHeading>Swap the word</SectionHeading>
-            <View role="radiogroup" aria-label="Swap the word" style={styles.fillers}>
-              {pattern.fillers.map((filler) => (
-                <FillerCard
-                  key={filler.phraseId}
-                  filler={filler}
-                  slotIndex={pattern.slotIndex}
-                  isSelected={filler === selectedFiller}
-                  onSelect={selectPhrase}
-                />
-              ))}
-            </View>
-            <ReportButton target={{ targetKind: "phrase", targetId: phrase.id }} />
-          </ScrollColumn>
+              <AppText color="secondaryText">{phrase.english}</AppText>
+            </ScrollColumn>
+            <ScrollColumn style={styles.pane}>
+              <SectionHeading>Swap the word</SectionHeading>
+              <View role="radiogroup" aria-label="Swap the word" style={styles.fillers}>
+                {pattern.fillers.map((filler) => (
+                  <FillerCard
+                    key={filler.phraseId}
+                    filler={filler}
+                    slotIndex={pattern.slotIndex}
+                    isSelected={filler === selectedFiller}
+                    onSelect={selectPhrase}
+                  />
+                ))}
+              </View>
+              <ReportButton target={{ targetKind: "phrase", targetId: phrase.id }} />
+            </ScrollColumn>
+          </View>
           <PhraseControls phrase={phrase} />
         </Screen>
       )}
@@ -96,5 +99,9 @@ function FillerCard({ filler, slotIndex, isSelected, onSelect }: FillerCardProps
 }
 
 const styles = StyleSheet.create({
+  panes: { flex: 1 },
+  widePanes: { flexDirection: "row" },
+  pane: { flex: 1 },
+  topPane: { flexGrow: 0, maxHeight: "50%" },
   fillers: { gap: ITEM_GAP },
 });

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from "react";
 
 import { playHapticTick } from "@/lib/haptics";
 import { useAccess } from "@/lib/hooks/use-access";
+import { closeSheets } from "@/lib/hooks/use-sheet-store";
 import type { Phrase } from "@/lib/pack/schema";
 import { PREMIUM_FEATURE } from "@/lib/premium/access";
 
@@ -11,6 +12,12 @@ import { PhraseText } from "./phrase-text";
 
 export const PhraseRow = memo(function PhraseRow({ phrase }: { phrase: Phrase }): ReactElement {
   const { guardAction } = useAccess(PREMIUM_FEATURE);
+
+  function openDetail(): void {
+    // A word card also lists the phrase beneath it, and opening that one changes no route.
+    closeSheets(["word"]);
+    router.navigate(`/phrase/${phrase.id}`);
+  }
 
   function openFullScreen(): void {
     playHapticTick();
@@ -22,7 +29,7 @@ export const PhraseRow = memo(function PhraseRow({ phrase }: { phrase: Phrase })
       kind="phrase"
       item={phrase}
       resource={phrase}
-      onOpen={() => router.navigate(`/phrase/${phrase.id}`)}
+      onOpen={openDetail}
       longPressAction={{ label: "Show full screen", run: guardAction(openFullScreen) }}
     >
       <PhraseText phrase={phrase} />

@@ -56,12 +56,15 @@ export function ReportSheet({ target }: { target: ReportTarget }): ReactElement 
   );
 
   async function sendReport(values: z.output<typeof formSchema>): Promise<void> {
-    await submitReport({ ...target, ...values }).then(
-      () => showToast("Thank you. Your report’s status is in Settings."),
-      showSaveFailureToast,
-    );
+    try {
+      await submitReport({ ...target, ...values });
+    } catch {
+      showSaveFailureToast();
+      return;
+    }
     drafts.delete(draftKey);
     closeSheet();
+    showToast("Thank you. Your report’s status is in Settings.");
   }
 
   return (

@@ -2,7 +2,7 @@ import { useKeepAwake } from "expo-keep-awake";
 import { NavigationBar } from "expo-navigation-bar";
 import { useIsFocused, useNavigation } from "expo-router";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -10,6 +10,7 @@ import { useTheme } from "@/lib/contexts/theme-context";
 import { useDismissKey } from "@/lib/hooks/use-dismiss-key";
 import { usePreloadedClip } from "@/lib/hooks/use-playback";
 import { useSafeAreaSize } from "@/lib/hooks/use-safe-area-size";
+import { useIsSheetOpen } from "@/lib/hooks/use-sheet-store";
 import { navigateBack } from "@/lib/navigation";
 import type { Phrase } from "@/lib/pack/schema";
 import { getShowLayout } from "@/lib/show/show-layout";
@@ -19,6 +20,7 @@ import { IconButton } from "../common/button";
 import { SpeakerButton } from "../common/speaker-button";
 import { FittedPhrase } from "./fitted-phrase";
 import { SwipeDownView } from "./swipe-down-view";
+import { useTapToClose } from "./use-tap-to-close";
 
 export function ShowScreen({ phrase }: { phrase: Phrase }): ReactElement {
   const { colors } = useTheme();
@@ -27,7 +29,7 @@ export function ShowScreen({ phrase }: { phrase: Phrase }): ReactElement {
   const { textArea, footerHeight } = getShowLayout(useSafeAreaSize());
   const [isFlipped, setIsFlipped] = useState(false);
   const [isSwiping, setIsSwiping] = useState(false);
-  const hasPressedInRef = useRef(false);
+
   usePreloadedClip(phrase);
 
   function closeShow(): void {
@@ -36,19 +38,8 @@ export function ShowScreen({ phrase }: { phrase: Phrase }): ReactElement {
     }
   }
 
-  // Lifting the finger after a short swipe, or after the long press that opened this screen, can also be a press.
-  const tapProps = {
-    onPressIn(): void {
-      hasPressedInRef.current = true;
-    },
-    onPress(): void {
-      if (hasPressedInRef.current && !isSwiping) {
-        closeShow();
-      }
-    },
-    accessibilityActions: [{ name: "activate" }],
-    onAccessibilityAction: closeShow,
-  };
+  // Lifting the finger after a short swipe is also reported as a press.
+  const tapProps = useTapToClose(isSwiping ? undefined : closeShow);
   return (
     <SwipeDownView backgroundColor={colors.showBackground} onSwipingChange={setIsSwiping} onDismiss={closeShow}>
       {isFocused && <FullScreenMode onDismiss={closeShow} />}
@@ -84,7 +75,7 @@ export function ShowScreen({ phrase }: { phrase: Phrase }): ReactElement {
 /** While mounted, keeps the screen awake and hides the system bars. */
 function FullScreenMode({ onDismiss }: { onDismiss: () => void }): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  useDismissKey(onDismiss);
+  useDismissKey(onDismiss, !useIsSheetOpen());
   return (
     <>
       <StatusBar hidden />

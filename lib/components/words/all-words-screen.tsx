@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { LegendList } from "@legendapp/list/react-native";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePhrasebook } from "@/lib/hooks/use-pack";
@@ -14,16 +14,16 @@ import { NoResults } from "../search/no-results";
 import { SearchField } from "../search/search-field";
 import { WordRow } from "./word-row";
 
+const ESTIMATED_ROW_HEIGHT = 96;
+
 export function AllWordsScreen(): ReactElement {
   const { pack } = usePhrasebook();
-  // FlashList measures its first rows synchronously, so it gets them in a render after the screen's own.
-  const allWords = useDeferredValue(pack.words, []);
   const [query, setQuery] = useState("");
   return (
     <Screen title="All words">
       <View style={styles.results}>
         {query.trim() === "" ? (
-          <WordList words={allWords} />
+          <WordList words={pack.words} />
         ) : (
           <MatchingWords query={query} onClear={() => setQuery("")} />
         )}
@@ -48,7 +48,9 @@ function MatchingWords({ query, onClear }: { query: string; onClear: () => void 
 
 function WordList({ words }: { words: Word[] }): ReactElement {
   return (
-    <FlashList
+    <LegendList
+      recycleItems
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       data={words}
       keyExtractor={getWordId}
       renderItem={renderWord}
