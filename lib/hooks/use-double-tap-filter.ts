@@ -24,7 +24,7 @@ function acceptTap(tap: Tap): boolean {
   return !isStrayTap;
 }
 
-/** A press by keyboard or screen reader has no position. */
+/** A press by keyboard or screen reader has no position, and only a browser reports a `pointerType`. */
 interface PressEvent {
   timeStamp?: number;
   nativeEvent?: { pageX?: number; pageY?: number; pointerType?: string };
@@ -34,8 +34,8 @@ interface PressEvent {
 export function useDoubleTapFilter(onPress: (() => void) | undefined): (event?: PressEvent) => void {
   const controlId = useId();
   return ({ timeStamp = 0, nativeEvent = {} } = {}) => {
-    const { pageX, pageY, pointerType } = nativeEvent;
-    const isTouch = pageX !== undefined && pageY !== undefined && pointerType !== "mouse";
+    const { pageX, pageY, pointerType = "touch" } = nativeEvent;
+    const isTouch = pageX !== undefined && pageY !== undefined && pointerType === "touch";
     if (!isTouch || acceptTap({ controlId, timeMs: timeStamp, x: pageX, y: pageY })) {
       onPress?.();
     }

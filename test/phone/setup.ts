@@ -33,14 +33,6 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 
-// FlashList's own jestSetup mocks these too, but it also replaces FlashList with an export that does not exist.
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
-  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 700 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
-}));
-
 jest.mock("@/lib/components/app-shell/route-context", () => {
   const { requireContext } = jest.requireActual("expo-router/internal/testing");
   return { routeContext: requireContext(`${__dirname}/../../app`, true, /\.tsx$/) };
