@@ -1,6 +1,7 @@
 import type { AudioPlayer } from "expo-audio";
 
 import { logFailure } from "../log";
+import { TRAILING_SILENCE_MS } from "../pack/clip-silence";
 import type { TimeSpan } from "../pack/schema";
 import { type ClipLoader, isReadyToPlay, STALL_TIMEOUT_MS } from "./clip-loader";
 import { findNextBoundaryMs, findTokenIndex } from "./word-times";
@@ -11,8 +12,6 @@ const MAX_POLL_DELAY_MS = 100;
 const INTERRUPTION_DELAY_MS = 250;
 /** Players can stop slightly before the reported duration. */
 const END_TOLERANCE_MS = 30;
-/** The content build ends every clip with this much silence. */
-const TRAILING_SILENCE_MS = 200;
 
 export interface Clip {
   audioKey: string;

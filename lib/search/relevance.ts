@@ -37,10 +37,11 @@ function getImportance(index: SearchIndex, { token, matches }: QueryTerm): numbe
 
 /** Weighs `terms` so that a document with the best match of every term scores 1. */
 function weighTerms(index: SearchIndex, terms: QueryTerm[]): WeightedTerm[] {
-  const totalImportance = terms.reduce((sum, term) => sum + getImportance(index, term), 0);
-  return terms.map((term) => ({
-    matches: term.matches,
-    weight: getImportance(index, term) / totalImportance / getBestQuality(term.matches),
+  const ratedTerms = terms.map((term) => ({ matches: term.matches, importance: getImportance(index, term) }));
+  const totalImportance = ratedTerms.reduce((sum, { importance }) => sum + importance, 0);
+  return ratedTerms.map(({ matches, importance }) => ({
+    matches,
+    weight: importance / totalImportance / getBestQuality(matches),
   }));
 }
 

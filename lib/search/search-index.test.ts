@@ -1,5 +1,6 @@
+import { createPack } from "@/test/search-pack";
+
 import { loadSearchIndex } from "./search-index";
-import { createPack } from "./test-pack";
 
 test("builds the index of a pack once", () => {
   const pack = createPack({});

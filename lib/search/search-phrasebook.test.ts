@@ -1,7 +1,8 @@
+import { createPack, createPhrase, createSituation, createWord } from "@/test/search-pack";
+
 import type { Pack } from "../pack/schema";
 import { searchPhrasebook, type SearchResults } from "./search";
 import { loadSearchIndex } from "./search-index";
-import { createPack, createPhrase, createSituation, createWord } from "./test-pack";
 
 async function searchContent(query: string, content: Partial<Pack>): Promise<SearchResults> {
   return searchPhrasebook(await loadSearchIndex(createPack(content)), query);

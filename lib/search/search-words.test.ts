@@ -1,7 +1,8 @@
+import { createPack, createWord } from "@/test/search-pack";
+
 import type { Word } from "../pack/schema";
 import { searchWords } from "./search";
 import { loadSearchIndex } from "./search-index";
-import { createPack, createWord } from "./test-pack";
 
 const WORDS = [
   createWord("გამარჯობა", "hello"),

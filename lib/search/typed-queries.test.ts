@@ -4,10 +4,10 @@ import path from "node:path";
 import { parse } from "csv-parse/sync";
 
 import { readCurrentPack } from "@/scripts/content/content-directory";
+import { createPack, createWord } from "@/test/search-pack";
 
 import { searchPhrasebook, searchWords } from "./search";
 import { loadSearchIndex, type SearchIndex } from "./search-index";
-import { createPack, createWord } from "./test-pack";
 
 /** A Georgian word as people type it. A language model assigned the tiers, and only "must" rows are required. */
 interface TypedQuery {

@@ -1,13 +1,12 @@
-import { useNavigation } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useRuntime } from "@/lib/contexts/runtime-context";
+import { useCloseScreen } from "@/lib/hooks/use-close-screen";
 import { usePlanOffers } from "@/lib/hooks/use-plan-offers";
 import { useRestorePurchases } from "@/lib/hooks/use-restore-purchases";
 import { useSetting } from "@/lib/hooks/use-setting";
 import { openSheet } from "@/lib/hooks/use-sheet-store";
-import { navigateBack } from "@/lib/navigation";
 import type { BillingService, PlanOffer } from "@/lib/premium/billing-service";
 import type { Plan } from "@/lib/premium/entitlement";
 import { showToast } from "@/lib/toasts";
@@ -22,15 +21,8 @@ import { LoadingState } from "../common/spinner";
 const PLAN_LABELS = { weekly: { title: "Weekly", period: "week" }, yearly: { title: "Yearly", period: "year" } };
 
 export function PurchasePanel({ billing }: { billing: BillingService }): ReactElement {
-  const navigation = useNavigation();
+  const closePaywall = useCloseScreen();
   const { offers, reloadOffers } = usePlanOffers(billing);
-
-  // The user may have closed the Paywall while the store was answering.
-  function closePaywall(): void {
-    if (navigation.isFocused()) {
-      navigateBack();
-    }
-  }
 
   const { isRestoring, restorePurchases } = useRestorePurchases(closePaywall);
   return (

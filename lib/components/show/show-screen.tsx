@@ -1,17 +1,17 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { NavigationBar } from "expo-navigation-bar";
-import { useIsFocused, useNavigation } from "expo-router";
+import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { useTheme } from "@/lib/contexts/theme-context";
+import { useCloseScreen } from "@/lib/hooks/use-close-screen";
 import { useDismissKey } from "@/lib/hooks/use-dismiss-key";
 import { usePreloadedClip } from "@/lib/hooks/use-playback";
 import { useSafeAreaSize } from "@/lib/hooks/use-safe-area-size";
 import { useIsSheetOpen } from "@/lib/hooks/use-sheet-store";
-import { navigateBack } from "@/lib/navigation";
 import type { Phrase } from "@/lib/pack/schema";
 import { getShowLayout } from "@/lib/show/show-layout";
 
@@ -24,19 +24,13 @@ import { useTapToClose } from "./use-tap-to-close";
 
 export function ShowScreen({ phrase }: { phrase: Phrase }): ReactElement {
   const { colors } = useTheme();
-  const navigation = useNavigation();
+  const closeShow = useCloseScreen();
   const isFocused = useIsFocused();
   const { textArea, footerHeight } = getShowLayout(useSafeAreaSize());
   const [isFlipped, setIsFlipped] = useState(false);
   const [isSwiping, setIsSwiping] = useState(false);
 
   usePreloadedClip(phrase);
-
-  function closeShow(): void {
-    if (navigation.isFocused()) {
-      navigateBack();
-    }
-  }
 
   // Lifting the finger after a short swipe is also reported as a press.
   const tapProps = useTapToClose(isSwiping ? undefined : closeShow);

@@ -5,6 +5,7 @@ import path from "node:path";
 import { Piscina } from "piscina";
 
 import { getRequired } from "@/lib/collections";
+import { LEADING_SILENCE_MS, TRAILING_SILENCE_MS } from "@/lib/pack/clip-silence";
 import { devDependencies } from "@/package.json";
 
 import { startProgressBar } from "../../progress-bar";
@@ -71,5 +72,5 @@ async function fillCache(cache: ClipCache, requests: Map<string, ClipRequest>, a
 /** Hashes the code and the library versions that determine a clip's bytes. */
 function hashToolchain(speechFileName: string, speechLibraryVersion: string): string {
   const files = ["speech.ts", "encoder.ts", speechFileName].map((name) => path.join(__dirname, name));
-  return [hashFiles(files), speechLibraryVersion, devDependencies["wasm-media-encoders"]].join();
+  return [hashFiles(files), LEADING_SILENCE_MS, TRAILING_SILENCE_MS, speechLibraryVersion, devDependencies["wasm-media-encoders"]].join();
 }

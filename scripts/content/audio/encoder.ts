@@ -1,5 +1,6 @@
 import { createMp3Encoder } from "wasm-media-encoders";
 
+import { LEADING_SILENCE_MS, TRAILING_SILENCE_MS } from "@/lib/pack/clip-silence";
 import type { TimeSpan } from "@/lib/pack/schema";
 
 import { SAMPLE_RATE, type Speech } from "./speech";
@@ -8,9 +9,6 @@ import { SAMPLE_RATE, type Speech } from "./speech";
 const BITRATE_KBPS = 32;
 /** The silence that LAME and the decoder insert before the first input sample. */
 const CODEC_DELAY_SAMPLES = 1105;
-/** Audio outputs drop the edges of a clip while they start and stop. */
-const LEADING_SILENCE_MS = 160;
-const TRAILING_SILENCE_MS = 200;
 
 export interface EncodedSpeech {
   bytes: Uint8Array;

@@ -1,5 +1,5 @@
-import { transliterateText } from "../georgian/alphabet";
-import { type Pack, PACK_FORMAT_VERSION, type Phrase, type Situation, type Word } from "../pack/schema";
+import { transliterateText } from "@/lib/georgian/alphabet";
+import { type Pack, PACK_FORMAT_VERSION, type Phrase, type Situation, type Word } from "@/lib/pack/schema";
 
 export function createSituation(title: string, searchWords: string[] = []): Situation {
   return { id: title, topicId: "topic", title, imageKey: "image", order: 0, isFree: false, advice: "-", searchWords };
